@@ -1,0 +1,5 @@
+/** The part of MMKV that the app uses. */
+export interface KeyValueStorage {
+    getString(key: string): string | undefined;
+    set(key: string, value: string): void;
+}
