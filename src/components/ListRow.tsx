@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '@/theme';
+import { AppText, type Tone } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconWell } from './IconWell';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+    title: string;
+    description?: string;
+    icon?: IconName;
+    tone?: Tone;
+    strong?: boolean;
+    /** In the icon's place. */
+    leading?: ReactNode;
+    /** A row that can be pressed ends in a chevron, unless this is given or null. */
+    trailing?: ReactNode;
+    /** Under the texts. */
+    children?: ReactNode;
+}
+
+/** A row for a flush card or a sheet. With `onPress`, the whole of it is the control. */
+export function ListRow({
+    title,
+    description,
+    icon,
+    tone,
+    strong,
+    leading,
+    trailing,
+    children,
+    style,
+    ...control
+}: ListRowProps) {
+    const chevron = control.onPress && <Icon name="chevron-right" tone="muted" />;
+    const content = (
+        <>
+            {icon ? <IconWell icon={icon} tone={tone} /> : leading}
+            <View style={styles.texts}>
+                <AppText variant={strong ? 'rowStrong' : 'row'} tone={tone}>
+                    {title}
+                </AppText>
+                {!!description && (
+                    <AppText variant="detail" tone="muted">
+                        {description}
+                    </AppText>
+                )}
+                {children}
+            </View>
+            {trailing === undefined ? chevron : trailing}
+        </>
+    );
+    return control.onPress ? (
+        <Touchable {...control} style={[styles.row, style]}>
+            {content}
+        </Touchable>
+    ) : (
+        <View style={[styles.row, style]}>{content}</View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.md,
+        minHeight: 60,
+        paddingVertical: SPACE.md,
+        paddingHorizontal: SPACE.lg,
+        borderRadius: RADIUS.card,
+    },
+    texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '@/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Page, pageColumn } from './Page';
+
+/** The title is large already, and the header never scrolls away. */
+const TITLE_MAX_SCALE = 1.3;
+
+interface ScreenProps {
+    title: string;
+    subtitle?: string;
+    /** The top of the stack: a larger title and no Back button. */
+    root?: boolean;
+    /** At the header's end. */
+    action?: ReactNode;
+    /** Turn off for a screen that holds a list of its own. */
+    scroll?: boolean;
+    /** Stays in view below the content. */
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+export function Screen({
+    title,
+    subtitle,
+    root = false,
+    action,
+    scroll = true,
+    footer,
+    children,
+}: ScreenProps) {
+    const navigation = useNavigation();
+    return (
+        <Page>
+            <View style={[pageColumn, styles.header]}>
+                {!root && (
+                    <IconButton
+                        icon="arrow-left"
+                        label="Back"
+                        variant="well"
+                        onPress={navigation.goBack}
+                    />
+                )}
+                <View style={styles.fill}>
+                    <AppText
+                        role="heading"
+                        variant={root ? 'display' : 'title'}
+                        maxFontSizeMultiplier={TITLE_MAX_SCALE}
+                        numberOfLines={2}
+                    >
+                        {title}
+                    </AppText>
+                    {!!subtitle && <AppText tone="muted">{subtitle}</AppText>}
+                </View>
+                {action}
+            </View>
+            {scroll ? (
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[pageColumn, styles.content, styles.scrolling]}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={[pageColumn, styles.content, styles.fill]}>{children}</View>
+            )}
+            {footer && <View style={[pageColumn, styles.footer]}>{footer}</View>}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.md,
+        paddingVertical: SPACE.md,
+    },
+    content: { gap: SPACE.md, paddingTop: SPACE.xs },
+    scrolling: { flexGrow: 1, paddingBottom: SPACE.xl },
+    footer: { gap: SPACE.sm, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,138 @@
+import CommunitySlider from '@react-native-community/slider';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { OPACITY, RADIUS, SIZE } from '@/theme';
+import { clamp } from '@/utils/clamp';
+import { keyProps } from './keyProps';
+
+const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export const formatPct = (value: number) => `${Math.round(value)}%`;
+
+export interface SliderProps {
+    label: string;
+    value: number;
+    min?: number;
+    max?: number;
+    step?: number;
+    /** How far an arrow key or a screen reader moves it. */
+    keyStep?: number;
+    /** The value as it is read out. */
+    format?: (value: number) => string;
+    tone?: 'accent' | 'boost';
+    disabled?: boolean;
+    /** Each new value, as it happens. */
+    onChange?: (value: number) => void;
+    /** The value to keep: on release, or at once after a key or a screen reader's step. */
+    onCommit?: (value: number) => void;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** The thumb follows the finger while held, then returns to `value`, so a refusal shows. */
+export function Slider({
+    label,
+    value,
+    min = 0,
+    max = 100,
+    step = 1,
+    keyStep = step,
+    format = formatPct,
+    tone = 'accent',
+    disabled = false,
+    onChange,
+    onCommit,
+    style,
+}: SliderProps) {
+    const palette = usePalette();
+    const drag = useRef<{ at: number } | null>(null);
+    const [thumb, setThumb] = useState<{ at: number; released: boolean } | null>(null);
+
+    // The native thumb moves only when its prop changes, so a release is drawn before the return.
+    useEffect(() => {
+        if (thumb?.released) {
+            setThumb(null);
+        }
+    }, [thumb]);
+
+    const jumpTo = (target: number) => {
+        const next = clamp(target, min, max);
+        if (!disabled && next !== value) {
+            onChange?.(next);
+            onCommit?.(next);
+        }
+    };
+    const raise = () => jumpTo(value + keyStep);
+    const lower = () => jumpTo(value - keyStep);
+
+    const handleMove = (at: number) => {
+        setThumb({ at, released: !drag.current });
+        if (!drag.current) {
+            jumpTo(at);
+        } else if (at !== drag.current.at) {
+            drag.current = { at };
+            onChange?.(at);
+        }
+    };
+    const handleRelease = () => {
+        if (drag.current) {
+            const { at } = drag.current;
+            drag.current = null;
+            setThumb({ at, released: true });
+            onCommit?.(at);
+        }
+    };
+
+    return (
+        <View
+            accessible
+            role="slider"
+            aria-label={label}
+            aria-valuemin={min}
+            aria-valuemax={max}
+            aria-valuenow={Math.round(value)}
+            aria-valuetext={format(value)}
+            aria-disabled={disabled}
+            tabIndex={disabled ? -1 : 0}
+            accessibilityActions={READER_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+                nativeEvent.actionName === 'increment' ? raise() : lower()
+            }
+            {...keyProps({
+                ArrowRight: raise,
+                ArrowUp: raise,
+                ArrowLeft: lower,
+                ArrowDown: lower,
+                Home: () => jumpTo(min),
+                End: () => jumpTo(max),
+            })}
+            style={[styles.frame, disabled && styles.disabled, style]}
+        >
+            <View aria-hidden>
+                {/* It counts from 0, because the library takes a value of 0 for "no value". */}
+                <CommunitySlider
+                    value={(thumb?.at ?? value) - min}
+                    maximumValue={max - min}
+                    step={step}
+                    disabled={disabled}
+                    minimumTrackTintColor={palette[tone]}
+                    maximumTrackTintColor={palette.outline}
+                    thumbTintColor={palette[tone]}
+                    onSlidingStart={() => {
+                        drag.current = { at: value };
+                    }}
+                    onValueChange={(offset) => handleMove(min + offset)}
+                    onSlidingComplete={handleRelease}
+                    onResponderTerminate={handleRelease}
+                    style={styles.track}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { borderRadius: RADIUS.well },
+    track: { height: SIZE.target },
+    disabled: { opacity: OPACITY.disabled },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { RADIUS, SIZE, SPACE } from '@/theme';
+import type { Notice } from '@/types/notices';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** A notice, inverted so that it stands out from whatever is below. Its parent places it. */
+export function Toast({ notice: { icon, text, action } }: { notice: Notice }) {
+    const { accent, outline } = usePalette();
+    return (
+        <View
+            role="status"
+            aria-live="polite"
+            style={[styles.toast, { backgroundColor: accent, borderColor: outline }]}
+        >
+            <Icon name={icon} tone="onAccent" />
+            <AppText variant="label" tone="onAccent" style={styles.text}>
+                {text}
+            </AppText>
+            {action && (
+                <Touchable onPress={action.run} style={styles.action}>
+                    <AppText variant="button" tone="onAccent" style={styles.actionLabel}>
+                        {action.label}
+                    </AppText>
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    toast: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.md,
+        maxWidth: SIZE.dialog,
+        minHeight: SIZE.target,
+        paddingHorizontal: SPACE.lg,
+        borderRadius: RADIUS.card,
+        borderWidth: 1,
+    },
+    text: { flexShrink: 1, flexGrow: 1, paddingVertical: SPACE.sm },
+    action: { alignItems: 'center', justifyContent: 'center' },
+    actionLabel: { textDecorationLine: 'underline' },
+});

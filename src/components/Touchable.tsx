@@ -1,0 +1,40 @@
+import {
+    Pressable,
+    StyleSheet,
+    type PressableProps,
+    type StyleProp,
+    type ViewStyle,
+} from 'react-native';
+import { OPACITY, SIZE } from '@/theme';
+import { keyProps } from './keyProps';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+    onPress?: () => void;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a thumb-sized target, and pressed and disabled looks. */
+export function Touchable({ role = 'button', disabled, onPress, style, ...rest }: TouchableProps) {
+    return (
+        <Pressable
+            // Pressable answers the space bar only as a button.
+            {...(role !== 'button' && !disabled && keyProps({ ' ': onPress }))}
+            {...rest}
+            role={role}
+            disabled={disabled}
+            onPress={() => onPress?.()}
+            style={({ pressed }) => [
+                styles.target,
+                style,
+                pressed && styles.pressed,
+                disabled && styles.disabled,
+            ]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { minWidth: SIZE.target, minHeight: SIZE.target },
+    pressed: { opacity: OPACITY.pressed },
+    disabled: { opacity: OPACITY.disabled },
+});

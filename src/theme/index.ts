@@ -1,0 +1,4 @@
+export * from './layout';
+export * from './motion';
+export * from './palettes';
+export * from './typography';
