@@ -25,7 +25,7 @@ interface OpenDialog {
 export type AppProcess = ReturnType<typeof createProcess>;
 
 /** What the app holds in memory, and so loses when it dies. */
-export function createProcess(queue: EventQueue) {
+export function createProcess(queue: EventQueue, pid: number) {
     function channel<Payload = void>() {
         const listeners = new Set<(payload: Payload) => void>();
 
@@ -55,6 +55,7 @@ export function createProcess(queue: EventQueue) {
     const life = { alive: true };
 
     return {
+        pid,
         life,
         events: {
             audio: channel(),

@@ -90,6 +90,7 @@ export function createPhone<App>({
 }: PhoneOptions<App>) {
     const queue = createEventQueue();
     let app: App | null = null;
+    let lastPid = 0;
 
     const system: System = {
         state: createState(),
@@ -99,7 +100,7 @@ export function createPhone<App>({
             if (system.process) {
                 return system.process;
             }
-            const process = createProcess(queue);
+            const process = createProcess(queue, ++lastPid);
             system.process = process;
             system.state.counts.launches++;
             app = launch(createDevice(system, process, adBanner));

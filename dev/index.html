@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
+        <title>Thumbwheel on a simulated phone</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="./page/styles/index.css" />
+    </head>
+    <body>
+        <div id="page"></div>
+        <script type="module" src="./main.tsx"></script>
+    </body>
+</html>

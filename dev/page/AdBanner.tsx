@@ -1,0 +1,1 @@
+export const AdBanner = () => <div className="ad-banner">Sample ad</div>;

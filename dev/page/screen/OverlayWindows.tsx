@@ -1,0 +1,75 @@
+import { memo, useEffect, useRef, type PointerEvent as ReactPointerEvent } from 'react';
+import { OverlayRoot } from '@/OverlayRoot';
+import type { SurfaceId } from '@/types/overlay';
+import { overlaysCanShow } from '../../phone/visibility';
+import { usePhone, usePhoneValue } from '../usePhone';
+
+const StableRoot = memo(OverlayRoot);
+
+function useFingerCount() {
+    const phone = usePhone();
+    const fingers = useRef(new Set<number>()).current;
+
+    useEffect(() => {
+        const listening = new AbortController();
+        function lift({ pointerId }: PointerEvent) {
+            if (fingers.delete(pointerId) && fingers.size === 0) {
+                phone.touchOverlay(false);
+            }
+        }
+        addEventListener('pointerup', lift, { capture: true, signal: listening.signal });
+        addEventListener('pointercancel', lift, { capture: true, signal: listening.signal });
+        return () => listening.abort();
+    }, [fingers, phone]);
+
+    return ({ pointerId }: ReactPointerEvent) => {
+        if (fingers.add(pointerId).size === 1) {
+            phone.touchOverlay(true);
+        }
+    };
+}
+
+function OverlayWindow({ surface }: { surface: SurfaceId }) {
+    const phone = usePhone();
+    const { runtime, identity, visible, ...frame } = usePhoneValue((system) => {
+        const window = system.process?.windows.get(surface);
+        return {
+            runtime: window && phone.app(),
+            identity: `${system.process?.pid}.${window?.serial}`,
+            visible: window?.shown && overlaysCanShow(system),
+            left: window?.frame.x,
+            top: window?.frame.y,
+            width: window?.frame.width,
+            height: window?.frame.height,
+        };
+    });
+
+    return (
+        <div
+            className={visible ? 'overlay-window' : 'overlay-window unseen'}
+            style={frame}
+            data-testid={`window-${surface}`}
+        >
+            {runtime && <StableRoot key={identity} runtime={runtime} surface={surface} />}
+        </div>
+    );
+}
+
+function Dimmer() {
+    const opacity = usePhoneValue((system) => overlaysCanShow(system) && system.process?.dimAlpha);
+    return opacity ? <div className="dimmer" style={{ opacity }} data-testid="dimmer" /> : null;
+}
+
+export function OverlayWindows() {
+    const surfaces = usePhoneValue(({ process }) => [...(process?.windows.keys() ?? [])]);
+    const handleFingerDown = useFingerCount();
+
+    return (
+        <div onPointerDownCapture={handleFingerDown}>
+            <Dimmer />
+            {surfaces.map((surface) => (
+                <OverlayWindow key={surface} surface={surface} />
+            ))}
+        </div>
+    );
+}

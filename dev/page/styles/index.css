@@ -1,0 +1,3 @@
+@import './fonts.css';
+@import './base.css';
+@import './windows.css';
