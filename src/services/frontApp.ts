@@ -1,0 +1,55 @@
+import { OWN_PACKAGE } from '@/config/identity';
+import { APP_DEBOUNCE_MS } from '@/config/timings';
+import { setIfChanged, watch } from '@/store/changes';
+import type { ServiceContext } from './ServiceContext';
+import { createTimer } from './timer';
+import type { VolumeService } from './VolumeService';
+
+/** Turns the stream of windows coming forward into the app that the user is in. */
+export function followFrontApp(context: ServiceContext, volume: VolumeService) {
+    const { device, stores, guarded } = context;
+    let candidate = stores.ledger.getState().visit?.packageName ?? null;
+    const debounce = createTimer(context, 'app change', () => enter(candidate));
+
+    const canFollow = () =>
+        stores.settings.getState().serviceEnabled && stores.access.getState().accessibility;
+
+    function enter(packageName: string | null) {
+        setIfChanged(stores.frontApp, { packageName });
+        volume.dispatch({ type: 'app', packageName });
+    }
+
+    function isApp(packageName: string) {
+        // Our overlays report our package too.
+        if (packageName === OWN_PACKAGE) {
+            return stores.screen.getState().appInFront;
+        }
+        const { launchable, home, keyboard } = device.apps.roles(packageName);
+        return (launchable || home) && !keyboard;
+    }
+
+    function consider(packageName: string | null) {
+        if (packageName !== null && packageName !== candidate && isApp(packageName)) {
+            candidate = packageName;
+            debounce.set(canFollow() ? APP_DEBOUNCE_MS : null);
+        }
+    }
+
+    function resume() {
+        if (!stores.access.getState().accessibility) {
+            candidate = null;
+        }
+        debounce.set(null);
+        enter(canFollow() ? candidate : null);
+    }
+
+    resume();
+    consider(device.foregroundApp.latest());
+    consider(OWN_PACKAGE);
+    device.foregroundApp.onChange(
+        guarded('app change', ({ packageName }) => consider(packageName)),
+    );
+    watch(stores.screen, ['appInFront'], () => consider(OWN_PACKAGE));
+    watch(stores.access, ['accessibility'], resume);
+    watch(stores.settings, ['serviceEnabled'], resume);
+}

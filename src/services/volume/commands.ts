@@ -1,0 +1,121 @@
+import { NORMAL_PROFILE } from '@/config/defaults';
+import type { Stream } from '@/types/audio';
+import { clamp } from '@/utils/clamp';
+import { pctFor, toPct, toSteps } from '@/utils/steps';
+import { forgetObstacle, setByHand } from './handLevels';
+import { stateOf, type Command, type Request, type Turn } from './model';
+import { learnUnconfirmed } from './outsideChanges';
+import { applyEdit, pickProfile } from './profileCommands';
+import { heardSteps, leaderOf, put, slotOf } from './slots';
+import { ceilingOf, chargeOf, targetOf } from './targets';
+
+function presentPct(turn: Turn, stream: Stream) {
+    const range = turn.phone.steps[stream];
+    return pctFor(range.current, targetOf(turn, stream).pct, range);
+}
+
+export function ask(turn: Turn, stream: Stream, pct: number) {
+    const before = stateOf(turn);
+    setByHand(turn, stream, pct);
+    if (stream === 'notification' && turn.phone.ringerMode !== 'normal') {
+        turn.refusal = {
+            stream,
+            pct,
+            obstacle: turn.ledger.dnd === 'theirs' ? 'dnd' : 'ringerOff',
+        };
+    } else {
+        turn.asked = { stream, pct, before };
+    }
+}
+
+function rememberBeforeLowest(turn: Turn, stream: Stream) {
+    turn.ledger.beforeLowest = put(turn.ledger.beforeLowest, stream, presentPct(turn, stream));
+}
+
+function set(turn: Turn, stream: Stream, pct: number) {
+    const range = turn.phone.steps[stream];
+    const steps = toSteps(pct, range);
+    const { refusal } = turn;
+    // A drag passes many percents within one step, and the phone has just refused this one.
+    if (
+        refusal?.stream === stream &&
+        refusal.pct !== pct &&
+        toSteps(refusal.pct, range) === steps
+    ) {
+        return;
+    }
+    if (stream !== 'media' && steps === range.min && range.current > range.min + 1) {
+        rememberBeforeLowest(turn, stream);
+    }
+    ask(turn, stream, pct);
+}
+
+function nudge(turn: Turn, stream: Stream, by: number) {
+    const range = turn.phone.steps[stream];
+    const steps = clamp(range.current + by, range.min, ceilingOf(turn, stream));
+    if (steps !== range.current) {
+        ask(turn, stream, toPct(steps, range));
+    }
+}
+
+function toggleLowest(turn: Turn, stream: Stream) {
+    const { ledger } = turn;
+    const range = turn.phone.steps[stream];
+    if (range.current > range.min) {
+        rememberBeforeLowest(turn, stream);
+        ask(turn, stream, 0);
+        return;
+    }
+    const before = [ledger.beforeLowest[stream], ledger.own[stream]].find(
+        (pct) => pct !== undefined && toSteps(pct, range) > range.min,
+    );
+    ask(turn, stream, before ?? NORMAL_PROFILE[stream]);
+    ledger.beforeLowest = put(ledger.beforeLowest, stream, undefined);
+}
+
+function toggleMediaMute(turn: Turn) {
+    const { ledger, mute, phone } = turn;
+    if (mute.muted) {
+        const target = chargeOf(turn, slotOf('media', phone.output)).pct;
+        const savedCounts =
+            ledger.mutedOn === phone.output && toSteps(mute.restoreMedia, phone.steps.media) > 0;
+        ask(turn, 'media', savedCounts ? Math.min(mute.restoreMedia, target) : target);
+        return;
+    }
+    learnUnconfirmed(turn, 'media');
+    turn.asked = { stream: 'media', pct: 0, before: stateOf(turn) };
+    turn.mute = { muted: true, restoreMedia: presentPct(turn, 'media') };
+    ledger.mutedOn = phone.output;
+    forgetObstacle(turn, 'media');
+}
+
+function undo(turn: Turn, levels: Request[]) {
+    const { ledger, phone } = turn;
+    const waitingSteps = ledger.seen.notification;
+    const ringerReturns = levels.some(({ stream, pct }) => stream === 'ring' && pct > 0);
+    // Otherwise the change that waited for the ringer would follow the undo.
+    if (ringerReturns && heardSteps(phone, 'ring') <= 0 && waitingSteps !== undefined) {
+        setByHand(turn, 'notification', toPct(waitingSteps, phone.steps.notification));
+    }
+    levels.forEach(({ stream, pct }) => setByHand(turn, leaderOf(turn, stream), pct));
+}
+
+export function obey(turn: Turn, command: Command) {
+    turn.manual = true;
+    switch (command.type) {
+        case 'set':
+            return set(turn, leaderOf(turn, command.stream), clamp(command.pct, 0, 100));
+        case 'nudge':
+            return nudge(turn, leaderOf(turn, command.stream), command.by);
+        case 'toggleMute':
+            return command.stream === 'media'
+                ? toggleMediaMute(turn)
+                : toggleLowest(turn, leaderOf(turn, command.stream));
+        case 'undo':
+            return undo(turn, command.levels);
+        case 'pick':
+            return pickProfile(turn, command.profile);
+        case 'edit':
+            return applyEdit(turn, command.before, command.profile);
+    }
+}

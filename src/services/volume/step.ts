@@ -1,0 +1,103 @@
+import { STREAMS, type AudioReading } from '@/types/audio';
+import { toPct } from '@/utils/steps';
+import { ask, obey } from './commands';
+import { endClosedWindows, moveToApp } from './endings';
+import { setByHand } from './handLevels';
+import {
+    stateOf,
+    type Outcome,
+    type Turn,
+    type VolumeEvent,
+    type VolumeState,
+    type World,
+} from './model';
+import { absorbReading } from './outsideChanges';
+import { planWrites } from './planWrites';
+import { readBack } from './readBack';
+import { put, slotOf } from './slots';
+import { followSurroundings } from './surroundings';
+import { targetOf } from './targets';
+
+function start(turn: Turn, bootCount: number, before: VolumeState) {
+    const { ledger, phone, world } = turn;
+    const media = phone.steps.media;
+    if (ledger.bootCount !== bootCount) {
+        ledger.bootCount = bootCount;
+        moveToApp(turn, null);
+    }
+    // With the service off, nothing made the mute follow the output. What is audible stays so.
+    const wasMuting = before.ledger.sent[slotOf('media', phone.output)] !== undefined;
+    if (!world.enabled && turn.mute.muted && media.current > 0 && !wasMuting) {
+        setByHand(turn, 'media', toPct(media.current, media));
+    }
+    const wanted = targetOf(turn, 'media').steps;
+    if (phone.playing && wanted > media.current) {
+        turn.holds = put(turn.holds, 'media', {
+            wanted,
+            actual: media.current,
+            obstacle: 'playing',
+        });
+    }
+}
+
+function retry(turn: Turn) {
+    for (const stream of STREAMS) {
+        const obstacle = turn.holds[stream]?.obstacle;
+        if (obstacle === 'dnd' || obstacle === 'ignored') {
+            turn.holds = put(turn.holds, stream, undefined);
+        }
+    }
+    const { refusal } = turn;
+    if (refusal?.stream === 'ring' && refusal.obstacle === 'dnd' && turn.world.dndAccess) {
+        turn.manual = true;
+        ask(turn, refusal.stream, refusal.pct);
+    }
+}
+
+function handle(turn: Turn, event: VolumeEvent, before: VolumeState) {
+    switch (event.type) {
+        case 'check':
+        case 'written':
+            return;
+        case 'start':
+            return start(turn, event.bootCount, before);
+        case 'retry':
+            return retry(turn);
+        case 'app':
+            return moveToApp(turn, event.packageName);
+        default:
+            return obey(turn, event);
+    }
+}
+
+/** The only code that decides a level. It is pure: the same arguments give the same outcome. */
+export function step(
+    state: VolumeState,
+    event: VolumeEvent,
+    phone: AudioReading,
+    world: World,
+): Outcome {
+    const turn: Turn = {
+        ...stateOf(state),
+        phone,
+        world,
+        landed: [],
+        outside: [],
+        manual: false,
+        asked: null,
+    };
+    followSurroundings(turn);
+    if (event.type === 'written') {
+        readBack(turn, event);
+    }
+    endClosedWindows(turn);
+    if (!world.enabled) {
+        moveToApp(turn, null);
+    }
+    absorbReading(turn);
+    handle(turn, event, state);
+    const writes = planWrites(turn);
+
+    const { landed, outside, manual, asked } = turn;
+    return { state: stateOf(turn), writes, landed, outside, manual, asked };
+}

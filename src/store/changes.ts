@@ -1,0 +1,20 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+/** Like `setState`, but tells nobody when every field already has that value. */
+export function setIfChanged<State>(store: StoreApi<State>, patch: Partial<State>) {
+    const state = store.getState();
+    for (const key in patch) {
+        if (patch[key] !== state[key]) {
+            store.setState(patch);
+            return;
+        }
+    }
+}
+
+/** Calls back when any of the named fields changes. */
+export const watch = <State>(store: StoreApi<State>, keys: (keyof State)[], run: () => void) =>
+    store.subscribe((state, before) => {
+        if (keys.some((key) => state[key] !== before[key])) {
+            run();
+        }
+    });
