@@ -1,4 +1,4 @@
-import { setIfChanged, watch } from '@/store/changes';
+import { watch } from '@/store/changes';
 import type { Cancel } from '@/types/events';
 import type { ProfileWindow, TimedProfile } from '@/types/windows';
 import { SCHEDULE_CHECK_MS } from '@/config/timings';
