@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACE } from '@/theme';
+import { useLandscape } from '@/hooks/useLandscape';
+import { SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, pageColumn } from './Page';
 
 /** The title is large already, and the header never scrolls away. */
 const TITLE_MAX_SCALE = 1.3;
+const PREVIEW_HEIGHT = 148;
 
 interface ScreenProps {
     title: string;
@@ -20,6 +22,10 @@ interface ScreenProps {
     scroll?: boolean;
     /** Stays in view below the content. */
     footer?: ReactNode;
+    /** Below everything, from edge to edge. */
+    bottomBar?: ReactNode;
+    /** Stays in view above the content, or beside it in landscape. */
+    preview?: ReactNode;
     children: ReactNode;
 }
 
@@ -30,9 +36,12 @@ export function Screen({
     action,
     scroll = true,
     footer,
+    bottomBar,
+    preview,
     children,
 }: ScreenProps) {
     const navigation = useNavigation();
+    const beside = useLandscape() && !!preview;
     return (
         <Page>
             <View style={[pageColumn, styles.header]}>
@@ -57,17 +66,26 @@ export function Screen({
                 </View>
                 {action}
             </View>
-            {scroll ? (
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[pageColumn, styles.content, styles.scrolling]}
-                >
-                    {children}
-                </ScrollView>
-            ) : (
-                <View style={[pageColumn, styles.content, styles.fill]}>{children}</View>
-            )}
+            <View style={[styles.fill, beside && styles.beside]}>
+                {preview && (
+                    <View style={beside ? styles.sidePreview : [pageColumn, styles.topPreview]}>
+                        {preview}
+                    </View>
+                )}
+                {scroll ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        style={styles.fill}
+                        contentContainerStyle={[pageColumn, styles.content, styles.scrolling]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[pageColumn, styles.content, styles.fill]}>{children}</View>
+                )}
+            </View>
             {footer && <View style={[pageColumn, styles.footer]}>{footer}</View>}
+            {bottomBar}
         </Page>
     );
 }
@@ -79,6 +97,14 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACE.md,
         paddingVertical: SPACE.md,
+    },
+    beside: { flexDirection: 'row', width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
+    topPreview: { height: PREVIEW_HEIGHT, paddingBottom: SPACE.sm },
+    sidePreview: {
+        width: '32%',
+        paddingStart: SPACE.gutter,
+        paddingTop: SPACE.xs,
+        paddingBottom: SPACE.md,
     },
     content: { gap: SPACE.md, paddingTop: SPACE.xs },
     scrolling: { flexGrow: 1, paddingBottom: SPACE.xl },

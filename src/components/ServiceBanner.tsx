@@ -4,17 +4,13 @@ import { Button } from './Button';
 
 /** For a screen whose feature needs the service. Shows only while that is off. */
 export function ServiceBanner() {
-    const { stores } = useRuntime();
+    const { masterSwitch } = useRuntime();
     if (usePreference('serviceEnabled')) {
         return null;
     }
     return (
         <Banner icon="power" title="The service is off" text="This works only while it is on.">
-            <Button
-                compact
-                label="Turn on"
-                onPress={() => stores.settings.setState({ serviceEnabled: true })}
-            />
+            <Button compact label="Turn on" onPress={() => masterSwitch.setEnabled(true)} />
         </Banner>
     );
 }

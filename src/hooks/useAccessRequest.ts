@@ -13,13 +13,15 @@ export interface Disclosure {
  * ask for it also renders `<AccessDisclosure {...disclosure} />`.
  */
 export function useAccessRequest(access: Access) {
-    const { device } = useRuntime();
+    const { device, rereadAccess, reportCrash } = useRuntime();
     const granted = useSelect('access', (grants) => grants[access]);
     const [disclosing, setDisclosing] = useState(false);
 
     const ask = () => {
         setDisclosing(false);
-        void device.permissions.request(access);
+        device.permissions
+            .request(access)
+            .then(rereadAccess, (error) => reportCrash(error, 'access'));
     };
     const disclosure: Disclosure = {
         visible: disclosing,

@@ -1,0 +1,50 @@
+import { Component, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Page } from './Page';
+
+interface CrashBoundaryProps {
+    onCrash: (error: unknown) => void;
+    /** Shown in place of the full-page message. */
+    fallback?: ReactNode;
+    children: ReactNode;
+}
+
+function CrashPage({ onRetry }: { onRetry: () => void }) {
+    return (
+        <Page>
+            <ScrollView contentContainerStyle={styles.content}>
+                <EmptyState
+                    icon="alert-octagon"
+                    title="Something went wrong"
+                    text="This screen could not be shown. Your settings are safe."
+                >
+                    <Button label="Try again" onPress={onRetry} />
+                </EmptyState>
+            </ScrollView>
+        </Page>
+    );
+}
+
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
+    state = { crashed: false };
+
+    static getDerivedStateFromError() {
+        return { crashed: true };
+    }
+
+    componentDidCatch(error: unknown) {
+        this.props.onCrash(error);
+    }
+
+    render() {
+        const retry = () => this.setState({ crashed: false });
+        const { children, fallback = <CrashPage onRetry={retry} /> } = this.props;
+        return this.state.crashed ? fallback : children;
+    }
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { IconWell } from '@/components/IconWell';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SIZE, SPACE } from '@/theme';
+import type { Feature, FeatureState } from './features';
+
+const TWO_COLUMN_WIDTH = 280;
+
+interface FeatureCardProps {
+    feature: Feature;
+    status: string;
+    state: FeatureState;
+}
+
+/** Four columns, two or one, so that the eight cards always fill their rows. */
+function useCardBasis() {
+    const { width, fontScale } = useWindowDimensions();
+    const room = Math.min(width, SIZE.page) / fontScale;
+    if (room >= SIZE.page) {
+        return '21%';
+    }
+    return room >= TWO_COLUMN_WIDTH ? '40%' : '100%';
+}
+
+export const FeatureCard = memo(({ feature, status, state }: FeatureCardProps) => {
+    const navigation = useNavigation();
+    const flexBasis = useCardBasis();
+    const paused = state === 'paused';
+    return (
+        <Touchable
+            aria-label={`${feature.name}, ${status}${paused ? ', paused' : ''}`}
+            onPress={() => navigation.navigate(feature.route)}
+            style={[styles.target, { flexBasis }]}
+        >
+            <Card flush style={styles.card}>
+                <View style={styles.top}>
+                    <IconWell icon={feature.icon} inverted={state === 'working'} />
+                    {paused && <Badge label="paused" tone="caution" />}
+                </View>
+                <View>
+                    <AppText variant="label">{feature.name}</AppText>
+                    <AppText variant="detail" tone="muted" numberOfLines={2}>
+                        {status}
+                    </AppText>
+                </View>
+            </Card>
+        </Touchable>
+    );
+});
+FeatureCard.displayName = 'FeatureCard';
+
+const styles = StyleSheet.create({
+    target: { flexGrow: 1, borderRadius: RADIUS.card },
+    card: { flexGrow: 1, gap: SPACE.md, padding: SPACE.md },
+    top: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
+    },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card, Divider } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { STREAM_NAMES } from '@/config/messages';
+import { usePreference } from '@/hooks/useRuntime';
+
+function useGuardSummary() {
+    const locked = usePreference('lockedStreams').map((stream) => STREAM_NAMES[stream]);
+    const limit = usePreference('headphoneLimitPct');
+    const parts = [
+        locked.length > 0 && `Locked: ${locked.join(', ')}`,
+        limit !== null && `Headphones up to ${limit}%`,
+    ];
+    return parts.filter(Boolean).join(' · ') || 'Hold a level against a stuck key';
+}
+
+export function ToolList() {
+    const navigation = useNavigation();
+    const guardSummary = useGuardSummary();
+    return (
+        <Card flush>
+            <ListRow
+                icon="shield"
+                title="Volume guard"
+                description={guardSummary}
+                onPress={() => navigation.navigate('Guard')}
+            />
+            <Divider />
+            <ListRow
+                icon="clock"
+                title="Recent changes"
+                description="See what moved a level, and why"
+                onPress={() => navigation.navigate('History')}
+            />
+            <Divider />
+            <ListRow
+                icon="check-circle"
+                title="Check-up"
+                description="Find out what is not working"
+                onPress={() => navigation.navigate('Checkup')}
+            />
+        </Card>
+    );
+}

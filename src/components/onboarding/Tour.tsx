@@ -1,0 +1,115 @@
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AppText } from '@/components/AppText';
+import { usePalette } from '@/hooks/usePalette';
+import { useSelect } from '@/hooks/useRuntime';
+import { RADIUS, SPACE } from '@/theme';
+import { AppLevelsArt } from './AppLevelsArt';
+import { DimmerArt } from './DimmerArt';
+import { PanelArt } from './PanelArt';
+
+const PAGES = [
+    {
+        Art: PanelArt,
+        title: 'Volume, on screen',
+        text: 'One floating button opens every slider, over any app.',
+    },
+    {
+        Art: DimmerArt,
+        title: 'Past the limits',
+        text: 'Dim below the minimum at night, and boost what is too quiet.',
+    },
+    {
+        Art: AppLevelsArt,
+        title: 'Set it once',
+        text: 'Levels follow your apps, your headphones and your day.',
+    },
+];
+
+export const LAST_TOUR_PAGE = PAGES.length - 1;
+
+export interface TourHandle {
+    turnTo: (page: number) => void;
+}
+
+interface TourProps {
+    page: number;
+    onPageChange: (page: number) => void;
+    ref: Ref<TourHandle>;
+}
+
+export function Tour({ page, onPageChange, ref }: TourProps) {
+    const { accent, outline } = usePalette();
+    const animated = !useReducedMotion();
+    const inFront = useSelect('screen', ({ appInFront }) => appInFront);
+    const pager = useRef<ScrollView>(null);
+    const [width, setWidth] = useState(0);
+
+    useImperativeHandle(ref, () => ({
+        turnTo: (index) => pager.current?.scrollTo({ x: index * width, animated }),
+    }));
+
+    return (
+        <View
+            style={styles.tour}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+            <ScrollView
+                ref={pager}
+                horizontal
+                pagingEnabled
+                role="group"
+                aria-label="What Thumbwheel does"
+                tabIndex={0}
+                showsHorizontalScrollIndicator={false}
+                scrollEventThrottle={32}
+                onScroll={({ nativeEvent }) =>
+                    onPageChange(Math.round(nativeEvent.contentOffset.x / width))
+                }
+            >
+                {width > 0 &&
+                    PAGES.map(({ Art, title, text }, index) => (
+                        <View
+                            key={title}
+                            aria-hidden={index !== page}
+                            style={[styles.page, { width }]}
+                        >
+                            <View aria-hidden style={styles.art}>
+                                <View style={StyleSheet.absoluteFill}>
+                                    <Art playing={inFront && index === page} />
+                                </View>
+                            </View>
+                            <AppText role="heading" variant="display" centered>
+                                {title}
+                            </AppText>
+                            <AppText tone="muted" centered>
+                                {text}
+                            </AppText>
+                        </View>
+                    ))}
+            </ScrollView>
+            <View style={styles.dots}>
+                {PAGES.map(({ title }, index) => (
+                    <View
+                        key={title}
+                        style={[
+                            styles.dot,
+                            index === page && styles.currentDot,
+                            { backgroundColor: index === page ? accent : outline },
+                        ]}
+                    />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tour: { flexGrow: 1, gap: SPACE.md, paddingVertical: SPACE.lg },
+    page: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xl },
+    art: { flexGrow: 1, minHeight: 64, maxHeight: 200, marginBottom: SPACE.md },
+    dots: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+    dot: { width: 8, height: 8, borderRadius: RADIUS.round },
+    currentDot: { width: 24 },
+});
