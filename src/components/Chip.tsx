@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { ICON, RADIUS, SPACE } from '@/theme';
+import { ICON, RADIUS, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { selectionColors } from './selectionColors';
@@ -11,6 +11,8 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'role' | 'onLongPr
     role?: 'button' | 'radio' | 'checkbox';
     selected?: boolean;
     icon?: IconName;
+    /** A disc, for a label of a few letters. */
+    round?: boolean;
     onLongPress?: () => void;
     /** What a screen reader calls the long press. */
     longPressLabel?: string;
@@ -21,6 +23,7 @@ export function Chip({
     role = 'button',
     selected,
     icon,
+    round,
     onLongPress,
     longPressLabel,
     style,
@@ -39,7 +42,7 @@ export function Chip({
     };
     return (
         <Touchable role={role} {...state} {...longPress} {...rest} style={[styles.target, style]}>
-            <View style={[styles.face, colors]}>
+            <View style={[styles.face, round && styles.round, colors]}>
                 {icon && <Icon name={icon} size={ICON.inline} tone={tone} />}
                 <AppText variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
                     {label}
@@ -61,5 +64,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.round,
         borderWidth: 1,
     },
+    round: { minHeight: SIZE.well, marginHorizontal: 2, paddingHorizontal: SPACE.xs },
     label: { flexShrink: 1 },
 });

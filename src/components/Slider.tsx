@@ -20,7 +20,8 @@ export interface SliderProps {
     keyStep?: number;
     /** The value as it is read out. */
     format?: (value: number) => string;
-    tone?: 'accent' | 'boost';
+    /** `outline` is for a level that has not been set. */
+    tone?: 'accent' | 'boost' | 'outline';
     disabled?: boolean;
     /** Each new value, as it happens. */
     onChange?: (value: number) => void;
@@ -83,6 +84,8 @@ export function Slider({
         }
     };
 
+    const shown = thumb?.at ?? value;
+    const fill = palette[shown > min ? tone : 'accent'];
     return (
         <View
             accessible
@@ -111,13 +114,13 @@ export function Slider({
             <View aria-hidden>
                 {/* It counts from 0, because the library takes a value of 0 for "no value". */}
                 <CommunitySlider
-                    value={(thumb?.at ?? value) - min}
+                    value={shown - min}
                     maximumValue={max - min}
                     step={step}
                     disabled={disabled}
-                    minimumTrackTintColor={palette[tone]}
+                    minimumTrackTintColor={fill}
                     maximumTrackTintColor={palette.outline}
-                    thumbTintColor={palette[tone]}
+                    thumbTintColor={fill}
                     onSlidingStart={() => {
                         drag.current = { at: value };
                     }}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Note } from '@/components/Note';
+import { formatPct, Slider } from '@/components/Slider';
+import { STREAM_ICONS } from '@/components/streamIcons';
+import { LEVEL_KEY_STEP } from '@/config/editors';
+import { STREAM_NAMES } from '@/config/messages';
+import type { RuleFields } from '@/services/ruleDraft';
+import { SPACE } from '@/theme';
+import type { RuleStream } from '@/types/records';
+
+const FIRST_PCT = 50;
+
+interface RuleLevelCardProps {
+    control: Control<RuleFields>;
+    stream: RuleStream;
+    note?: string;
+}
+
+/** A level that can be left unchanged. Moving the slider is enough to set it. */
+export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
+    const { field } = useController({ control, name: stream, rules: { deps: 'media' } });
+    const [restingPct, setRestingPct] = useState(FIRST_PCT);
+    const pct = field.value ?? restingPct;
+    const unchanged = field.value === null;
+    const name = STREAM_NAMES[stream];
+
+    const handleToggle = () => {
+        setRestingPct(pct);
+        field.onChange(unchanged ? pct : null);
+    };
+
+    return (
+        <Card style={[styles.card, !!note && styles.noted]}>
+            <View style={styles.heading}>
+                <View aria-hidden style={styles.name}>
+                    <Icon name={STREAM_ICONS[stream]} />
+                    <AppText variant="row">{name}</AppText>
+                    {!unchanged && <AppText variant="value">{formatPct(pct)}</AppText>}
+                </View>
+                <Chip
+                    role="checkbox"
+                    label="Unchanged"
+                    aria-label={`${name} unchanged`}
+                    selected={unchanged}
+                    onPress={handleToggle}
+                />
+            </View>
+            <Slider
+                label={name}
+                value={pct}
+                keyStep={LEVEL_KEY_STEP}
+                tone={unchanged ? 'outline' : 'accent'}
+                format={unchanged ? () => 'Unchanged' : formatPct}
+                onChange={field.onChange}
+            />
+            {!!note && <Note text={note} />}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+    noted: { paddingBottom: SPACE.lg },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+    },
+    name: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        flexShrink: 1,
+        alignItems: 'center',
+        columnGap: SPACE.sm,
+    },
+});
