@@ -1,9 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import { createRuntime } from '@/services/createRuntime';
 import { AdBanner } from './page/AdBanner';
+import { followFontScale } from './page/fontScale';
 import { Page } from './page/Page';
 import { followRealTime } from './page/realTime';
 import { keepSaved, loadPhoneState } from './page/savedPhone';
+import { connectSpeaker } from './page/speaker';
 import { PhoneContext } from './page/usePhone';
 import { fitToPage, screenSizeForPage } from './page/viewport';
 import { createWindowPhone } from './page/windowPhone';
@@ -18,7 +20,9 @@ const phone = createPhone({
 
 window.phone = createWindowPhone(phone);
 fitToPage(phone);
+followFontScale(phone);
 followRealTime(phone);
+connectSpeaker(phone);
 keepSaved(phone);
 
 createRoot(document.getElementById('page')!).render(

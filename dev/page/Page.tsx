@@ -1,12 +1,54 @@
+import { useState } from 'react';
+import { FrontApp } from './apps/FrontApp';
+import { ControlPanel, FoldedControlPanel } from './panel/ControlPanel';
 import { AppWindow } from './screen/AppWindow';
+import { Backlight } from './screen/Backlight';
+import { LockScreen } from './screen/LockScreen';
+import { NavigationBar } from './screen/NavigationBar';
 import { OverlayWindows } from './screen/OverlayWindows';
+import { Shade } from './screen/Shade';
+import { StatusBar } from './screen/StatusBar';
+import { SystemDialog } from './screen/SystemDialog';
+import { usePhoneValue } from './usePhone';
+import { useIsDesk } from './viewport';
 
 export function Page() {
+    const isDesk = useIsDesk();
+    const [unfolded, setUnfolded] = useState(false);
+    const { display, shadeOpen, prompt } = usePhoneValue(({ state, process }) => ({
+        display: state.display,
+        shadeOpen: state.shadeOpen,
+        prompt: process?.dialog?.prompt,
+    }));
+    const underPanel = unfolded && !isDesk;
+    const unlocked = display === 'unlocked';
+    const covered = underPanel || !unlocked || shadeOpen || prompt !== undefined;
+
     return (
-        <main className="screen">
-            <h1 className="for-readers">Simulated phone</h1>
-            <AppWindow />
-            <OverlayWindows />
-        </main>
+        <>
+            <main className="screen">
+                <h1 className="for-readers">Simulated phone</h1>
+                <div inert={underPanel}>
+                    <AppWindow covered={covered} />
+                    <div inert={covered}>{unlocked && <FrontApp />}</div>
+                    <OverlayWindows />
+                    {unlocked && prompt && <SystemDialog prompt={prompt} />}
+                    {unlocked && shadeOpen && <Shade />}
+                    {!unlocked && <LockScreen asleep={display === 'off'} />}
+                    {display !== 'off' && <StatusBar />}
+                </div>
+                {underPanel && <FoldedControlPanel onClose={() => setUnfolded(false)} />}
+                <NavigationBar
+                    panelOpen={underPanel}
+                    onPanelChange={isDesk ? undefined : setUnfolded}
+                />
+                {!underPanel && <Backlight />}
+            </main>
+            {isDesk && (
+                <aside className="controls beside" aria-label="Simulator">
+                    <ControlPanel />
+                </aside>
+            )}
+        </>
     );
 }

@@ -1,6 +1,5 @@
 import type { BluetoothLink } from '@/native/BluetoothEvents';
 import type { ServiceAction, Shortcut } from '@/native/ForegroundService';
-import type { Access } from '@/types/access';
 import type { Frame, SurfaceId } from '@/types/overlay';
 import type { MotionSample } from '@/utils/shakeDetector';
 import type { EventQueue } from './eventQueue';
@@ -13,7 +12,7 @@ export interface Timer {
 }
 
 export type Prompt =
-    | { kind: 'permission'; access: Access }
+    | { kind: 'permission'; access: 'notifications' | 'bluetooth' }
     | { kind: 'shortcut'; shortcut: Shortcut }
     | { kind: 'time'; minute: number };
 
@@ -79,8 +78,8 @@ export function createProcess(queue: EventQueue, pid: number) {
         dimAlpha: 0,
         boostPct: 0,
         hostAwake: false,
-        /** Whether the app's own screens have been opened. */
-        hasActivity: false,
+        /** How often the app's own screens have been started. A widget or a boot starts none. */
+        activityStarts: 0,
         dialog: null as OpenDialog | null,
 
         /** Wraps a Device call that changes the phone, so that it does nothing after death. */

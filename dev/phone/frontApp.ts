@@ -22,7 +22,7 @@ export function openApp(system: System, frontApp: string) {
     reportWindow(system, frontApp);
     if (frontApp === OWN_PACKAGE) {
         system.queue.post(() => {
-            system.ensureProcess().hasActivity = true;
+            system.ensureProcess().activityStarts ||= 1;
         });
     }
 }

@@ -7,7 +7,6 @@ import { killApp } from './lifecycle';
 import { PERMISSION_DIALOG } from './sampleApps';
 import type { System } from './system';
 
-const ASKED_BY_DIALOG: Access[] = ['notifications', 'bluetooth'];
 // Android stops showing the dialog after this many refusals.
 const REFUSALS_ALLOWED = 2;
 
@@ -18,6 +17,9 @@ function changeAccess(system: System, access: Access, granted: boolean) {
     }
     state.grants[access] = granted;
     system.process?.events.permissions.emit();
+    if (!granted && access === 'accessibility') {
+        state.lastReported = null;
+    }
     if (!granted && access === 'notifications') {
         state.notifications = {};
     }
@@ -37,7 +39,8 @@ export function permissionsPort(system: System, process: AppProcess): Permission
 
     const ask = process.effect((access: Access, done: () => void) => {
         const refusals = state.refusals[access] ?? 0;
-        if (!ASKED_BY_DIALOG.includes(access) || refusals >= REFUSALS_ALLOWED) {
+        const hasDialog = access === 'notifications' || access === 'bluetooth';
+        if (!hasDialog || refusals >= REFUSALS_ALLOWED) {
             openSettings(system, access);
             done();
         } else if (state.grants[access]) {

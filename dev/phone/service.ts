@@ -1,3 +1,4 @@
+import { OWN_PACKAGE } from '@/config/identity';
 import type { ForegroundService, ServiceAction } from '@/native/ForegroundService';
 import type { AppProcess } from './appProcess';
 import { openDialog } from './dialogs';
@@ -88,5 +89,12 @@ export const serviceControls = (system: System) => ({
         // Starting the service takes an activity, and starting that folds the shade away.
         system.state.shadeOpen &&= system.state.serviceRunning;
         startService(system, 'tile');
+    },
+    /** A long press starts the app's screens afresh. */
+    holdTile() {
+        if (system.process) {
+            system.process.activityStarts++;
+        }
+        openApp(system, OWN_PACKAGE);
     },
 });

@@ -22,13 +22,12 @@ function useModalsFollow(inFront: boolean, usable: boolean) {
     }, [inFront, usable]);
 }
 
-export function AppWindow() {
+export function AppWindow({ covered }: { covered: boolean }) {
     const phone = usePhone();
-    const { runtime, pid, inFront, covered } = usePhoneValue(({ state, process }) => ({
-        runtime: process?.hasActivity ? phone.app() : null,
-        pid: process?.pid,
+    const { runtime, identity, inFront } = usePhoneValue(({ state, process }) => ({
+        runtime: process?.activityStarts ? phone.app() : null,
+        identity: `${process?.pid}.${process?.activityStarts}`,
         inFront: isAppInFront(state),
-        covered: state.shadeOpen || Boolean(process?.dialog),
     }));
     const usable = inFront && !covered;
     useModalsFollow(inFront, usable);
@@ -39,7 +38,7 @@ export function AppWindow() {
             inert={!usable}
             data-testid="app"
         >
-            {runtime && <StableApp key={pid} runtime={runtime} />}
+            {runtime && <StableApp key={identity} runtime={runtime} />}
         </div>
     );
 }
