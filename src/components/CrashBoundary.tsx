@@ -8,6 +8,8 @@ interface CrashBoundaryProps {
     onCrash: (error: unknown) => void;
     /** Shown in place of the full-page message. */
     fallback?: ReactNode;
+    /** A new value tries the children again. */
+    attempt?: number;
     children: ReactNode;
 }
 
@@ -38,9 +40,16 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
         this.props.onCrash(error);
     }
 
+    componentDidUpdate({ attempt }: CrashBoundaryProps, before: { crashed: boolean }) {
+        if (before.crashed && attempt !== this.props.attempt) {
+            this.retry();
+        }
+    }
+
+    retry = () => this.setState({ crashed: false });
+
     render() {
-        const retry = () => this.setState({ crashed: false });
-        const { children, fallback = <CrashPage onRetry={retry} /> } = this.props;
+        const { children, fallback = <CrashPage onRetry={this.retry} /> } = this.props;
         return this.state.crashed ? fallback : children;
     }
 }

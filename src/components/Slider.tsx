@@ -27,6 +27,8 @@ export interface SliderProps {
     onChange?: (value: number) => void;
     /** The value to keep: on release, or at once after a key or a screen reader's step. */
     onCommit?: (value: number) => void;
+    /** Takes the place of `keyStep`, where only the owner knows how far a step goes. */
+    onStep?: (direction: 1 | -1) => void;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -43,6 +45,7 @@ export function Slider({
     disabled = false,
     onChange,
     onCommit,
+    onStep,
     style,
 }: SliderProps) {
     const palette = usePalette();
@@ -63,8 +66,10 @@ export function Slider({
             onCommit?.(next);
         }
     };
-    const raise = () => jumpTo(value + keyStep);
-    const lower = () => jumpTo(value - keyStep);
+    const stepBy = (direction: 1 | -1) =>
+        onStep && !disabled ? onStep(direction) : jumpTo(value + direction * keyStep);
+    const raise = () => stepBy(1);
+    const lower = () => stepBy(-1);
 
     const handleMove = (at: number) => {
         setThumb({ at, released: !drag.current });

@@ -1,14 +1,17 @@
+import type { Ref } from 'react';
 import {
     Pressable,
     StyleSheet,
     type PressableProps,
     type StyleProp,
+    type View,
     type ViewStyle,
 } from 'react-native';
 import { OPACITY, SIZE } from '@/theme';
 import { keyProps } from './keyProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+    ref?: Ref<View>;
     onPress?: () => void;
     style?: StyleProp<ViewStyle>;
 }

@@ -13,6 +13,7 @@ import { createGuardService } from './GuardService';
 import { createHistoryService } from './HistoryService';
 import { createMasterSwitchService } from './MasterSwitchService';
 import { createNoticeService } from './NoticeService';
+import { createOverlayService } from './OverlayService';
 import { createProfileService } from './ProfileService';
 import { createScheduleService } from './ScheduleService';
 import { createShakeService } from './ShakeService';
@@ -68,6 +69,7 @@ export function createRuntime(device: Device) {
         bluetooth: createBluetoothService(context, volume, notices),
         shake: createShakeService(context, volume, notices),
         guard: createGuardService(context, volume, notices),
+        overlays: createOverlayService(context, volume, notices),
         // Last, so that the others have put the levels back before the service stops.
         masterSwitch: createMasterSwitchService(context, volume, schedule, brightness),
     };
