@@ -36,6 +36,7 @@ export function createAudio({ streams, boost, route, clock, apiLevel }: AudioPar
     route.onChange(changes.emit);
 
     let stopPolling: Cancel | null = null;
+    let wantedPct = 0;
 
     function releaseBoost() {
         boost.release();
@@ -76,6 +77,7 @@ export function createAudio({ streams, boost, route, clock, apiLevel }: AudioPar
         },
         setRingerMode: (mode) => (streams.writeRingerMode(mode) ? 'sent' : 'denied'),
         async setBoost(pct) {
+            wantedPct = pct;
             if (pct === 0) {
                 releaseBoost();
                 return;
@@ -84,7 +86,10 @@ export function createAudio({ streams, boost, route, clock, apiLevel }: AudioPar
             if (apiLevel < FIRST_API_WITH_CALL_EVENT) {
                 stopPolling ??= clock.every(CALL_POLL_MS, changes.emit);
             }
-            if (!(await boost.setGain(boostMillibels(pct)))) {
+            const refused = async () =>
+                !(await boost.setGain(boostMillibels(pct))) && wantedPct === pct;
+            // An effect that has died refuses too. Kotlin drops it, so the second try is a new one.
+            if ((await refused()) && (await refused())) {
                 releaseBoost();
                 const refusal = new Error('The phone refused the boost effect.');
                 throw Object.assign(refusal, { code: BOOST_UNSUPPORTED });

@@ -12,18 +12,17 @@ import Control from '@/native/specs/NativeControl';
 import Grants from '@/native/specs/NativeGrants';
 import Motion from '@/native/specs/NativeMotion';
 import Outputs from '@/native/specs/NativeOutputs';
+import Overlays from '@/native/specs/NativeOverlays';
 import Presence from '@/native/specs/NativePresence';
 import Shade from '@/native/specs/NativeShade';
 import Shortcuts from '@/native/specs/NativeShortcuts';
 import Streams from '@/native/specs/NativeStreams';
 import WallClock from '@/native/specs/NativeWallClock';
-import Windows from '@/native/specs/NativeWindows';
 import { createApps } from './apps';
 import { createAudio } from './audio';
 import { createBrightness } from './brightness';
 import { createClock } from './clock';
 import { changesOf } from './feed';
-import { createNotifications } from './notifications';
 import { createOutputs } from './outputs';
 import { createOverlay } from './overlay';
 import { createPermissions, type Dialogs } from './permissions';
@@ -71,7 +70,7 @@ export function createAndroidDevice(): Device {
     return {
         audio: createAudio({ streams: Streams, boost: Boost, route, clock, apiLevel }),
         brightness: createBrightness(Backlight, storage, apiLevel),
-        overlay: createOverlay(Windows),
+        overlay: createOverlay(Overlays),
         foregroundApp: {
             latest: () => AppSwitch.latest(),
             onChange: changesOf(AppSwitch).subscribe,
@@ -82,7 +81,11 @@ export function createAndroidDevice(): Device {
         permissions,
         apps: createApps(Apps),
         service: createService(Control, Shortcuts, WallClock),
-        notifications: createNotifications(Shade, clock),
+        notifications: {
+            post: async (id, { title, text, buttons, tapAction }) =>
+                Shade.post(id, title, text, buttons, tapAction ?? null),
+            cancel: async (id) => Shade.cancel(id),
+        },
         screen: { read: () => Presence.read(), onChange: changesOf(Presence).subscribe },
         timePicker: createTimePicker(clock),
         network: {

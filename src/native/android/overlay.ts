@@ -1,5 +1,5 @@
 import type { Overlay } from '@/native/Overlay';
-import type { PixelMetrics, Spec as Windows } from '@/native/specs/NativeWindows';
+import type { PixelMetrics, Spec as Overlays } from '@/native/specs/NativeOverlays';
 import type { Frame, ScreenMetrics, SurfaceId } from '@/types/overlay';
 import { changesOf, createFeed } from './feed';
 
@@ -17,7 +17,7 @@ const toDp = ({ density, ...px }: PixelMetrics): ScreenMetrics => ({
     },
 });
 
-export function createOverlay(native: Windows): Overlay {
+export function createOverlay(native: Overlays): Overlay {
     const darkest = native.touchOpacityLimit() - TOUCH_LIMIT_MARGIN;
 
     let pixels = native.metrics();

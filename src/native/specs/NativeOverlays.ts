@@ -39,4 +39,4 @@ export interface Spec extends TurboModule {
     readonly onTouch: CodegenTypes.EventEmitter<WindowTouch>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('Windows');
+export default TurboModuleRegistry.getEnforcing<Spec>('Overlays');
