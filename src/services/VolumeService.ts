@@ -135,6 +135,8 @@ export function createVolumeService(context: ServiceContext, openWindows: () => 
             audio.onChange(check);
             stores.appRules.subscribe(check);
             watch(stores.settings, ['serviceEnabled', 'headphoneLimitPct'], check);
+            // The output's address comes and goes with this permission.
+            watch(stores.access, ['bluetooth'], check);
             watch(stores.access, ['dnd'], () => dispatch({ type: 'retry' }));
         },
         controls: {

@@ -16,6 +16,7 @@ function presentPct(turn: Turn, stream: Stream) {
 
 export function ask(turn: Turn, stream: Stream, pct: number) {
     const before = stateOf(turn);
+    turn.manual = true;
     setByHand(turn, stream, pct);
     if (stream === 'notification' && turn.phone.ringerMode !== 'normal') {
         turn.refusal = {

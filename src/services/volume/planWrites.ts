@@ -41,12 +41,13 @@ function goalOf(turn: Turn, stream: Stream, target: Target, present: number): nu
     return target.steps;
 }
 
-function reasonFor(turn: Turn, stream: Stream, cause: Cause | null): Write['reason'] {
+function reasonFor(turn: Turn, stream: Stream, { cause, replaces }: Target): Write['reason'] {
     const { ledger } = turn;
     const slot = slotOf(stream, turn.phone.output);
     const last = ledger.causes[slot];
-    if (last?.kind !== cause?.kind || last?.name !== cause?.name) {
-        ledger.causes = put(ledger.causes, slot, cause ?? undefined);
+    const present = cause ?? replaces;
+    if (last?.kind !== present?.kind || last?.name !== present?.name) {
+        ledger.causes = put(ledger.causes, slot, present);
     }
     if (turn.manual) {
         return null;
@@ -71,7 +72,10 @@ export function planWrites(turn: Turn): Write[] {
         const target = targetOf(turn, stream);
         const from = heardSteps(phone, stream);
         const steps = goalOf(turn, stream, target, from);
-        const reason = reasonFor(turn, stream, target.cause);
+        if (steps === from && steps !== target.steps) {
+            continue;
+        }
+        const reason = reasonFor(turn, stream, target);
         if (steps !== from) {
             ledger.sent = put(ledger.sent, slotOf(stream, output), steps);
             ledger.silencedAt = steps === SILENT ? turn.world.now : ledger.silencedAt;

@@ -30,6 +30,12 @@ function start(turn: Turn, bootCount: number, before: VolumeState) {
     if (!world.enabled && turn.mute.muted && media.current > 0 && !wasMuting) {
         setByHand(turn, 'media', toPct(media.current, media));
     }
+    // Under the user's Do Not Disturb only their own hand writes these, so see it through.
+    for (const stream of ['ring', 'notification'] as const) {
+        if (before.ledger.dnd === 'theirs' && before.ledger.sent[stream] !== undefined) {
+            ask(turn, stream, targetOf(turn, stream).pct);
+        }
+    }
     const wanted = targetOf(turn, 'media').steps;
     if (phone.playing && wanted > media.current) {
         turn.holds = put(turn.holds, 'media', {
@@ -49,7 +55,6 @@ function retry(turn: Turn) {
     }
     const { refusal } = turn;
     if (refusal?.stream === 'ring' && refusal.obstacle === 'dnd' && turn.world.dndAccess) {
-        turn.manual = true;
         ask(turn, refusal.stream, refusal.pct);
     }
 }

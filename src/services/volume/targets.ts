@@ -17,6 +17,8 @@ interface Level {
     pct: number;
     /** Null for a level that the user set. */
     cause: Cause | null;
+    /** The rule or window whose place a hand level has taken. */
+    replaces?: Cause;
 }
 
 export interface Charge extends Level {
@@ -50,16 +52,17 @@ function windowCharge(scene: Scene, slot: Slot, own: number, window: Layers['win
     if (!window || !profile) {
         return { layer: 'own', pct: own, cause: null };
     }
+    const cause: Cause = { kind: 'window', name: profile.name };
     const hand = scene.ledger.windowHands.find(({ key }) => key === window.key)?.hand[slot];
     if (hand !== undefined) {
-        return { layer: 'window', pct: hand, cause: null };
+        return { layer: 'window', pct: hand, cause: null, replaces: cause };
     }
     const level = profileLevel(profile, streamOf(slot));
     const output = outputOf(slot);
     return {
         layer: 'window',
         pct: output && isHeadphones(output) ? Math.min(level, own) : level,
-        cause: { kind: 'window', name: profile.name },
+        cause,
     };
 }
 
@@ -78,9 +81,10 @@ export function chargeOf(scene: Scene, slot: Slot, layers = presentLayers(scene)
     if (!visit || !rule || ruled == null) {
         return beneath;
     }
+    const cause: Cause = { kind: 'rule', name: rule.label };
     const hand = visit.hand[slot];
     if (hand !== undefined) {
-        return { layer: 'visit', pct: hand, cause: null };
+        return { layer: 'visit', pct: hand, cause: null, replaces: cause };
     }
     if (stream === 'ring') {
         const isOff = (pct: number) => toSteps(pct, scene.phone.steps.ring) <= 0;
@@ -89,7 +93,7 @@ export function chargeOf(scene: Scene, slot: Slot, layers = presentLayers(scene)
             return beneath;
         }
     }
-    return { layer: 'visit', pct: ruled, cause: { kind: 'rule', name: rule.label } };
+    return { layer: 'visit', pct: ruled, cause };
 }
 
 /** The highest step that the stream may take on the present output. */
@@ -117,7 +121,7 @@ export function targetOf(scene: Scene, stream: Stream): Target {
     if (stream === 'media' && scene.mute.muted) {
         return { pct: 0, steps: phone.steps.media.min, cause: MUTE };
     }
-    const { pct, cause } =
+    const { pct, cause, replaces } =
         (stream === 'call' && levelInCall(scene)) || chargeOf(scene, slotOf(stream, phone.output));
     const steps = toSteps(pct, phone.steps[stream]);
     const ceiling = ceilingOf(scene, stream);
@@ -126,5 +130,5 @@ export function targetOf(scene: Scene, stream: Stream): Target {
     }
     const vibrateInstead =
         steps === SILENT && !world.dndAccess && heardSteps(phone, stream) !== SILENT;
-    return { pct, steps: vibrateInstead ? 0 : steps, cause };
+    return { pct, steps: vibrateInstead ? 0 : steps, cause, replaces };
 }
