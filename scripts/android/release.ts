@@ -21,7 +21,7 @@ export interface Release {
 }
 
 /** Bundles and compiles the JavaScript as Gradle does for a release. */
-export function buildRelease(entry = 'index.js'): Release {
+export function buildRelease(): Release {
     return withTempFolder((folder) => {
         const bundle = path.join(folder, 'index.js');
         const map = `${bundle}.map`;
@@ -32,7 +32,7 @@ export function buildRelease(entry = 'index.js'): Release {
             '--platform=android',
             '--dev=false',
             '--minify=false',
-            `--entry-file=${entry}`,
+            '--entry-file=index.js',
             `--bundle-output=${bundle}`,
             `--sourcemap-output=${map}`,
         ]);

@@ -12,7 +12,7 @@ function setUp(apiLevel = 36) {
     const access = { isGranted: jest.fn(() => true), onChange: accessChanges.subscribe };
     const { route, bluetooth } = createOutputs(Outputs, access);
     const polls = new Set();
-    const clock = { every: (_ms, run) => polls.add(run) && (() => polls.delete(run)) };
+    const clock = { after: jest.fn(), every: (_ms, run) => polls.add(run) && (() => polls.delete(run)) };
     const audio = createAudio({ streams: Streams, boost: Boost, route, clock, apiLevel });
 
     function connect(...devices) {
@@ -25,7 +25,7 @@ function setUp(apiLevel = 36) {
         accessChanges.emit();
     }
 
-    return { audio, bluetooth, Streams, Boost, Outputs, polls, connect, setAccess };
+    return { audio, bluetooth, Streams, Boost, Outputs, clock, polls, connect, setAccess };
 }
 
 describe('the output', () => {
@@ -114,6 +114,17 @@ test.each([
     const { audio, Streams } = setUp();
     Streams.state.audioMode = audioMode;
     expect(audio.read().inCall).toBe(inCall);
+});
+
+test('a pause is seen even though Android still says playing when it reports it', () => {
+    const { audio, Streams, clock } = setUp();
+    const seen = [];
+    audio.onChange(() => seen.push(audio.read().playing));
+    Streams.state.playing = true;
+    Streams.onPlayback.fire();
+    Streams.state.playing = false;
+    clock.after.mock.lastCall[1]();
+    expect(seen).toEqual([true, false]);
 });
 
 describe('boost', () => {

@@ -24,6 +24,7 @@ function streams() {
     const state = { ringerMode: 'normal', audioMode: 0, dnd: false, playing: false, fixedVolume: false };
     return {
         ...observable(),
+        onPlayback: emitter(),
         levels,
         state,
         readSteps: (stream) => ({ current: levels[stream], min: 0, max: 15 }),

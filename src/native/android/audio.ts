@@ -19,12 +19,13 @@ const CALL_MODES = Object.values({
 });
 const FIRST_API_WITH_CALL_EVENT = 31;
 const CALL_POLL_MS = 1000;
+const PLAYING_LAG_MS = 1000;
 
 interface AudioParts {
     streams: Streams;
     boost: Boost;
     route: Route;
-    clock: Pick<Clock, 'every'>;
+    clock: Pick<Clock, 'after' | 'every'>;
     apiLevel: number;
 }
 
@@ -34,6 +35,14 @@ const boostMillibels = (pct: number) => Math.round(2000 * Math.log10(1 + pct / 1
 export function createAudio({ streams, boost, route, clock, apiLevel }: AudioParts): AudioControl {
     const changes = changesOf(streams);
     route.onChange(changes.emit);
+
+    // Android's "playing" lags behind this event, and sends none when it catches up.
+    let cancelSecondLook: Cancel | null = null;
+    streams.onPlayback(() => {
+        cancelSecondLook?.();
+        cancelSecondLook = clock.after(PLAYING_LAG_MS, changes.emit);
+        changes.emit();
+    });
 
     let stopPolling: Cancel | null = null;
     let wantedPct = 0;

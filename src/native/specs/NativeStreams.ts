@@ -16,6 +16,8 @@ export interface Spec extends TurboModule {
     pressMediaKey(key: string): void;
     observe(): void;
     readonly onChange: CodegenTypes.EventEmitter<void>;
+    /** Some player started or stopped. */
+    readonly onPlayback: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('Streams');

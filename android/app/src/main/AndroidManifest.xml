@@ -136,6 +136,7 @@
             android:name=".tile.TileLongPressActivity"
             android:excludeFromRecents="true"
             android:exported="true"
+            android:permission="android.permission.BIND_QUICK_SETTINGS_TILE"
             android:taskAffinity=""
             android:theme="@style/UnseenTheme">
             <intent-filter>
