@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
         paddingVertical: SPACE.xs,
         paddingHorizontal: SPACE.lg,
     },
-    regular: { minHeight: SIZE.button, borderRadius: RADIUS.card },
+    regular: { minWidth: 120, minHeight: SIZE.button, borderRadius: RADIUS.card },
     compact: { minHeight: 36, borderRadius: RADIUS.well },
     outlined: { borderWidth: 1.5 },
     label: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { ICON, RADIUS, SIZE, SPACE } from '@/theme';
+import { ICON, RADIUS, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { selectionColors } from './selectionColors';
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.round,
         borderWidth: 1,
     },
-    round: { minHeight: SIZE.well, marginHorizontal: 2, paddingHorizontal: SPACE.xs },
+    round: { marginHorizontal: SPACE.xs, paddingHorizontal: 0 },
     label: { flexShrink: 1 },
 });

@@ -14,8 +14,16 @@ const STEPS = [
     'Choose “Allow restricted settings”, then come back and press Grant again.',
 ];
 
+interface RestrictedSettingsHelpProps {
+    label?: string;
+    variant?: 'quiet' | 'solid';
+}
+
 /** Shows while Android may be withholding access from an app that was installed from a file. */
-export function RestrictedSettingsHelp() {
+export function RestrictedSettingsHelp({
+    label = 'Is a setting greyed out?',
+    variant = 'quiet',
+}: RestrictedSettingsHelpProps) {
     const { device, reportCrash } = useRuntime();
     const missing = useSelect('access', ({ accessibility, overlay }) => !accessibility || !overlay);
     const [open, setOpen] = useState(false);
@@ -30,9 +38,9 @@ export function RestrictedSettingsHelp() {
         <>
             <Button
                 compact
-                variant="quiet"
+                variant={variant}
                 icon="help-circle"
-                label="Is a setting greyed out?"
+                label={label}
                 onPress={() => setOpen(true)}
             />
             <Sheet visible={open} title="Allow restricted settings" onClose={() => setOpen(false)}>

@@ -7,14 +7,14 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, pageColumn } from './Page';
 
-/** The title is large already, and the header never scrolls away. */
+/** The title is large already, and must leave room for the content. */
 const TITLE_MAX_SCALE = 1.3;
 const PREVIEW_HEIGHT = 148;
 
 interface ScreenProps {
     title: string;
     subtitle?: string;
-    /** The top of the stack: a larger title and no Back button. */
+    /** The top of the stack: a larger title, which scrolls away, and no Back button. */
     root?: boolean;
     /** At the header's end. */
     action?: ReactNode;
@@ -42,30 +42,33 @@ export function Screen({
 }: ScreenProps) {
     const navigation = useNavigation();
     const beside = useLandscape() && !!preview;
+    const header = (
+        <View style={[styles.header, root ? styles.rootHeader : pageColumn]}>
+            {!root && (
+                <IconButton
+                    icon="arrow-left"
+                    label="Back"
+                    variant="well"
+                    onPress={navigation.goBack}
+                />
+            )}
+            <View style={styles.fill}>
+                <AppText
+                    role="heading"
+                    variant={root ? 'display' : 'title'}
+                    maxFontSizeMultiplier={TITLE_MAX_SCALE}
+                    numberOfLines={2}
+                >
+                    {title}
+                </AppText>
+                {!!subtitle && <AppText tone="muted">{subtitle}</AppText>}
+            </View>
+            {action}
+        </View>
+    );
     return (
         <Page>
-            <View style={[pageColumn, styles.header]}>
-                {!root && (
-                    <IconButton
-                        icon="arrow-left"
-                        label="Back"
-                        variant="well"
-                        onPress={navigation.goBack}
-                    />
-                )}
-                <View style={styles.fill}>
-                    <AppText
-                        role="heading"
-                        variant={root ? 'display' : 'title'}
-                        maxFontSizeMultiplier={TITLE_MAX_SCALE}
-                        numberOfLines={2}
-                    >
-                        {title}
-                    </AppText>
-                    {!!subtitle && <AppText tone="muted">{subtitle}</AppText>}
-                </View>
-                {action}
-            </View>
+            {!root && header}
             <View style={[styles.fill, beside && styles.beside]}>
                 {preview && (
                     <View style={beside ? styles.sidePreview : [pageColumn, styles.topPreview]}>
@@ -78,6 +81,7 @@ export function Screen({
                         style={styles.fill}
                         contentContainerStyle={[pageColumn, styles.content, styles.scrolling]}
                     >
+                        {root && header}
                         {children}
                     </ScrollView>
                 ) : (
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
         gap: SPACE.md,
         paddingVertical: SPACE.md,
     },
+    rootHeader: { paddingBottom: SPACE.xs },
     beside: { flexDirection: 'row', width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
     topPreview: { height: PREVIEW_HEIGHT, paddingBottom: SPACE.sm },
     sidePreview: {

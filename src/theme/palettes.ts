@@ -60,10 +60,11 @@ const dark: Palette = {
 
 export const APP_PALETTES = { light, dark };
 
+/** Opaque: with no blur, the app behind would show through as ghost controls. */
 export const PANEL_PALETTES: Record<PanelTheme, Palette> = {
-    default: { ...light, page: '#FFFFFFF5' },
-    dark: { ...dark, page: '#0C0C0CF5', card: '#171717', well: '#222222', outline: '#757575' },
-    minimal: { ...dark, page: '#141414F2', card: '#141414', well: '#242424', outline: '#757575' },
+    default: light,
+    dark: { ...dark, page: '#0C0C0C', card: '#171717', well: '#222222', outline: '#757575' },
+    minimal: { ...dark, page: '#141414', card: '#141414', well: '#242424', outline: '#757575' },
 };
 
 /** Offered for the floating button. Orange is left out, since it means boost. */

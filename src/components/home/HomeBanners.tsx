@@ -1,28 +1,17 @@
 import { AccessBanner } from '@/components/AccessBanner';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { lockOfferText } from '@/config/messages';
+import { LockOfferBanner } from '@/components/guard/LockOfferBanner';
 import { useNeededAccess } from '@/hooks/useNeededAccess';
 import { useRuntime, useSelect } from '@/hooks/useRuntime';
 
 export function HomeBanners() {
-    const { guard, stores } = useRuntime();
-    const stuckStream = useSelect('lockOffer', ({ stream }) => stream);
+    const { stores } = useRuntime();
     const repaired = useSelect('format', (format) => format.repaired);
     const needed = useNeededAccess();
     return (
         <>
-            {stuckStream && (
-                <Banner icon="lock" title={lockOfferText(stuckStream)}>
-                    <Button
-                        compact
-                        variant="outlined"
-                        label="No thanks"
-                        onPress={guard.declineOffer}
-                    />
-                    <Button compact label="Lock" onPress={guard.acceptOffer} />
-                </Banner>
-            )}
+            <LockOfferBanner />
             {repaired && (
                 <Banner
                     icon="tool"

@@ -2,6 +2,7 @@ import type { IconName } from '@/components/Icon';
 import {
     EDGE_SIDE_TEXTS,
     formatBoost,
+    formatCount,
     formatDim,
     formatDp,
     SHAKE_TEXTS,
@@ -32,9 +33,6 @@ export interface Feature {
     needs?: keyof Grants;
 }
 
-const count = (amount: number, noun: string) =>
-    `${amount || 'No'} ${noun}${amount === 1 ? '' : 's'}`;
-
 export const FEATURES: Feature[] = [
     {
         route: 'FloatingButton',
@@ -62,7 +60,7 @@ export const FEATURES: Feature[] = [
         icon: 'grid',
         needs: 'accessibility',
         inUse: ({ ruleCount }) => ruleCount > 0,
-        describe: ({ ruleCount }) => count(ruleCount, 'rule'),
+        describe: ({ ruleCount }) => formatCount(ruleCount, 'rule'),
     },
     {
         route: 'Profiles',
@@ -70,7 +68,9 @@ export const FEATURES: Feature[] = [
         icon: 'sliders',
         inUse: ({ scheduleCount }) => scheduleCount > 0,
         describe: ({ profileCount, scheduleCount }) =>
-            scheduleCount > 0 ? count(scheduleCount, 'schedule') : count(profileCount, 'profile'),
+            scheduleCount > 0
+                ? formatCount(scheduleCount, 'schedule')
+                : formatCount(profileCount, 'profile'),
     },
     {
         route: 'Bluetooth',
@@ -78,7 +78,8 @@ export const FEATURES: Feature[] = [
         icon: 'bluetooth',
         needs: 'bluetooth',
         inUse: ({ deviceCount }) => deviceCount > 0,
-        describe: ({ deviceCount, deviceInUse }) => deviceInUse ?? count(deviceCount, 'device'),
+        describe: ({ deviceCount, deviceInUse }) =>
+            deviceInUse ?? formatCount(deviceCount, 'device'),
     },
     {
         route: 'Booster',

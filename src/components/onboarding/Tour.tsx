@@ -83,7 +83,7 @@ export function Tour({ page, onPageChange, ref }: TourProps) {
                             <AppText role="heading" variant="display" centered>
                                 {title}
                             </AppText>
-                            <AppText tone="muted" centered>
+                            <AppText tone="muted" centered style={styles.text}>
                                 {text}
                             </AppText>
                         </View>
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     tour: { flexGrow: 1, gap: SPACE.md, paddingVertical: SPACE.lg },
     page: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xl },
     art: { flexGrow: 1, minHeight: 64, maxHeight: 200, marginBottom: SPACE.md },
+    text: { maxWidth: 272, alignSelf: 'center' },
     dots: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
     dot: { width: 8, height: 8, borderRadius: RADIUS.round },
     currentDot: { width: 24 },

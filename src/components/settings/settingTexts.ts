@@ -1,5 +1,7 @@
 import type { EdgeSide, PanelTheme, PanelTimeout, ShakeThreshold } from '@/types/settings';
 
+export const formatCount = (amount: number, noun: string) =>
+    `${amount || 'No'} ${noun}${amount === 1 ? '' : 's'}`;
 export const formatDp = (dp: number) => `${dp} dp`;
 export const formatBoost = (pct: number) => (pct > 0 ? `+${pct}%` : 'Off');
 export const formatDim = (pct: number) => (pct > 0 ? `−${pct}%` : 'Off');
