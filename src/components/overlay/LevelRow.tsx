@@ -15,6 +15,8 @@ import { RowNote } from './RowNote';
 import { StepButton } from './StepButton';
 
 const VALUE_WIDTH = 54;
+// Past this text size a caption needs the row's whole width.
+const LARGE_TEXT = 1.3;
 const HALF_THUMB = 10;
 
 interface LevelRowProps {
@@ -66,8 +68,10 @@ export function LevelRow({
     onStep,
 }: LevelRowProps) {
     const easyTouch = usePreference('easyTouch');
-    const captioned = !useIsMinimal() || easyTouch;
-    const width = VALUE_WIDTH * useWindowDimensions().fontScale;
+    const { fontScale } = useWindowDimensions();
+    const captionAbove = easyTouch || fontScale > LARGE_TEXT;
+    const captioned = !useIsMinimal() || captionAbove;
+    const width = VALUE_WIDTH * fontScale;
     const handleStep = usePanelUse()(onStep);
     const [dragged, setDragged] = useState(false);
     // A note moves only the rows below it, so the dragged row's own need not wait.
@@ -84,27 +88,24 @@ export function LevelRow({
             {format(value)}
         </AppText>
     );
+    const caption = (
+        <View aria-hidden style={[styles.caption, captionAbove ? styles.above : styles.tucked]}>
+            <AppText variant="chip" numberOfLines={1} style={styles.title}>
+                {title}
+                {status && <AppText variant="detail" tone="muted">{` · ${status}`}</AppText>}
+            </AppText>
+            {mark && <Icon name={mark} size={TYPE.badge.fontSize} tone="muted" />}
+            {figure}
+        </View>
+    );
 
     return (
         <View>
+            {captionAbove && caption}
             <View style={[styles.row, easyTouch && styles.easyRow]}>
                 <View style={styles.lead}>{lead}</View>
                 <View style={styles.fill}>
-                    {captioned && (
-                        <View aria-hidden style={[styles.caption, !easyTouch && styles.tucked]}>
-                            <AppText variant="chip" numberOfLines={1} style={styles.title}>
-                                {title}
-                                {status && (
-                                    <AppText
-                                        variant="detail"
-                                        tone="muted"
-                                    >{` · ${status}`}</AppText>
-                                )}
-                            </AppText>
-                            {mark && <Icon name={mark} size={TYPE.badge.fontSize} tone="muted" />}
-                            {figure}
-                        </View>
-                    )}
+                    {captioned && !captionAbove && caption}
                     <View style={[styles.controls, easyTouch && styles.easyControls]}>
                         {easyTouch && <StepButton direction={-1} {...stepper} />}
                         <View style={styles.fill}>
@@ -136,7 +137,7 @@ export function LevelRow({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingEnd: SPACE.sm },
-    easyRow: { alignItems: 'flex-end', gap: SPACE.xs, paddingEnd: 2, paddingBottom: 2 },
+    easyRow: { gap: SPACE.xs, paddingEnd: 2, paddingBottom: SPACE.xs },
     lead: {
         minWidth: SIZE.target,
         minHeight: SIZE.target,
@@ -150,6 +151,7 @@ const styles = StyleSheet.create({
         gap: SPACE.xs,
         pointerEvents: 'none',
     },
+    above: { paddingHorizontal: SPACE.sm },
     // The caption lies in the empty top of the slider's target.
     tucked: { marginTop: SPACE.xs, marginBottom: -14 },
     title: { flexShrink: 1 },

@@ -18,7 +18,7 @@ export function MediaKeys() {
         onPress: asUse(() => audio.mediaKey(key)),
     });
     return (
-        <View style={styles.keys}>
+        <View style={[styles.keys, solid && styles.spread]}>
             <IconButton
                 icon="skip-back"
                 label="Previous track"
@@ -43,7 +43,8 @@ export function MediaKeys() {
 }
 
 const styles = StyleSheet.create({
-    keys: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.xl },
+    keys: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm },
+    spread: { gap: SPACE.xl },
     key: { width: 56, height: 56, borderRadius: RADIUS.round },
     // A triangle looks centred a little to the right of the middle.
     play: { paddingLeft: 3 },

@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PaletteContext } from '@/hooks/usePalette';
+import { useRuntime } from '@/hooks/useRuntime';
 import { PANEL_PALETTES, RADIUS, SPACE } from '@/theme';
 import type { PanelTheme } from '@/types/settings';
 import type { Side } from '@/utils/screenArea';
@@ -22,11 +23,25 @@ interface PanelCardProps {
 function PanelCardView({ theme, streamsOn, withNotices, onContentHeight }: PanelCardProps) {
     const palette = PANEL_PALETTES[theme];
     const surface = { backgroundColor: palette.page, borderColor: palette.hairline };
+    const minimal = theme === 'minimal';
+    const { panel } = useRuntime().stores;
+    const scroller = useRef<ScrollView>(null);
+
+    // It stays mounted while closed, and must open on its first row.
+    useEffect(
+        () =>
+            panel.subscribe(
+                ({ open }) => !open && scroller.current?.scrollTo({ y: 0, animated: false }),
+            ),
+        [panel],
+    );
+
     return (
         <PaletteContext value={palette}>
-            <MinimalContext value={theme === 'minimal'}>
+            <MinimalContext value={minimal}>
                 <View style={[styles.card, surface]}>
                     <ScrollView
+                        ref={scroller}
                         persistentScrollbar
                         keyboardShouldPersistTaps="always"
                         onContentSizeChange={(_, height) => onContentHeight(height)}
@@ -38,7 +53,7 @@ function PanelCardView({ theme, streamsOn, withNotices, onContentHeight }: Panel
                             </View>
                         )}
                         <View style={[styles.stack, streamsOn && styles.column]}>
-                            <PanelHeader />
+                            {!minimal && <PanelHeader />}
                             {!streamsOn && <StreamRows />}
                             <EffectRows />
                             <QuickActions />

@@ -4,7 +4,7 @@ import { PANEL } from '@/config/overlay';
 import type { PanelTheme } from '@/types/settings';
 import { PanelCard } from './PanelCard';
 
-const USUAL_HEIGHT = 596;
+const USUAL_HEIGHT = 620;
 const BORDERS = 2;
 // Views take `inert`, which keeps the keyboard out, though their typings leave it out.
 const UNREACHABLE = { inert: true, 'aria-hidden': true };

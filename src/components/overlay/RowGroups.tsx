@@ -16,7 +16,7 @@ const CALL_FIRST: Stream[] = ['call', ...STREAMS.filter((stream) => stream !== '
 
 function Group({ children }: { children: ReactNode }) {
     return useIsMinimal() ? (
-        <View style={styles.group}>{children}</View>
+        <View>{children}</View>
     ) : (
         <Card flush style={styles.group}>
             {children}
@@ -47,5 +47,5 @@ export function EffectRows() {
 }
 
 const styles = StyleSheet.create({
-    group: { paddingHorizontal: SPACE.xs },
+    group: { paddingHorizontal: SPACE.xs, paddingVertical: 3 },
 });
