@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCramped } from '@/hooks/useCramped';
 import { RADIUS, SPACE } from '@/theme';
 import { AppText, type Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconWell } from './IconWell';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** On a screen narrower than this, for its text size, the words need the icon's room. */
+const ICON_MIN_SCREEN_WIDTH = 240;
+
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
     title: string;
     description?: string;
     icon?: IconName;
+    /** The icon's well inverts, for a thing that is on. */
+    inverted?: boolean;
+    wellTone?: Tone;
     tone?: Tone;
     strong?: boolean;
     /** In the icon's place. */
@@ -25,7 +32,9 @@ export function ListRow({
     title,
     description,
     icon,
+    inverted,
     tone,
+    wellTone = tone,
     strong,
     leading,
     trailing,
@@ -33,10 +42,13 @@ export function ListRow({
     style,
     ...control
 }: ListRowProps) {
+    const cramped = useCramped();
+    const { width, fontScale } = useWindowDimensions();
+    const hasRoom = width / fontScale >= ICON_MIN_SCREEN_WIDTH;
     const chevron = control.onPress && <Icon name="chevron-right" tone="muted" />;
     const content = (
         <>
-            {icon ? <IconWell icon={icon} tone={tone} /> : leading}
+            {icon ? !cramped && <IconWell icon={icon} tone={tone} /> : leading}
             <View style={styles.texts}>
                 <AppText variant={strong ? 'rowStrong' : 'row'} tone={tone}>
                     {title}
