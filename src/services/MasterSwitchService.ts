@@ -56,11 +56,16 @@ export function createMasterSwitchService(
         guarded(action, actions[action])();
         if (!isEnabled()) {
             service.stop();
-        } else if ((action === 'started' || !isUp()) && service.isRunning()) {
-            setIfChanged(stores.service, { running: true });
-            // Android 17 drops background writes made before the service is up.
-            volume.dispatch({ type: 'retry' });
-            postNotifications();
+        } else if (service.isRunning()) {
+            if (action === 'started' || !isUp()) {
+                setIfChanged(stores.service, { running: true });
+                // Android 17 drops background writes made before the service is up.
+                volume.dispatch({ type: 'retry' });
+            }
+            // Any other action may have started a new service, whose notification is bare.
+            if (!action.startsWith('notification')) {
+                postNotifications();
+            }
         }
     }
 
@@ -98,7 +103,7 @@ export function createMasterSwitchService(
     mirror();
     [stores.settings, stores.access, stores.muteState].forEach((store) => store.subscribe(mirror));
     watch(stores.settings, ['serviceEnabled'], obeySwitch);
-    watch(stores.screen, ['appInFront'], revive);
+    watch(stores.screen, ['appInFront', 'on'], revive);
     service.onAction(guarded('service', handleAction));
     if (isEnabled()) {
         service.start();

@@ -48,6 +48,11 @@ export function createProfileService(
             volume.check();
         },
 
+        endTimed() {
+            schedule.closeTimedWindow();
+            volume.check();
+        },
+
         /** Creates a profile when there is no id. Throws on a draft that the schema refuses. */
         save(id: string | undefined, draft: ProfileDraft): Profile {
             const { schedules, ...fields } = v.parse(profileDraftSchema(all(), id), draft);

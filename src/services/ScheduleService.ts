@@ -110,6 +110,7 @@ export function createScheduleService({ device, stores, guarded }: ServiceContex
                 timed: null,
             }));
         },
+        closeTimedWindow: () => stores.windowChoices.setState({ timed: null }),
         openTimedWindow(profileId: string, minutes: number) {
             const startedAt = clock.now();
             const endsAt = startedAt + minutes * MINUTE_MS;

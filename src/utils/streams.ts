@@ -7,3 +7,5 @@ export const mapStreams = <Value>(valueOf: (stream: Stream) => Value): Record<St
     alarm: valueOf('alarm'),
     call: valueOf('call'),
 });
+
+export const followsRinger = (stream: Stream) => stream === 'ring' || stream === 'notification';

@@ -19,7 +19,6 @@ export function snapshot(user) {
 }
 
 const slotOf = (stream, { output }) => (stream === 'media' ? `media:${output}` : stream);
-const choicesOf = ({ ledger }) => JSON.stringify([ledger.own, ledger.visit, ledger.windowHands]);
 const isLearning = (state) => Object.keys(state.ledger.unconfirmed).length > 0;
 
 function ceilingOf(stream, { levels, settings, output }) {
@@ -48,12 +47,12 @@ export const ALWAYS = {
     'nothing automatic unmutes': ([kind], before, after) =>
         BY_HAND.includes(kind) || isLearning(before) || after.muted === before.muted,
 
-    "automation never cancels the user's Do Not Disturb": ([kind], before, after) =>
+    "automation never cancels the user's Do Not Disturb": ([kind, access], before, after, user) =>
         before.ledger.dnd !== 'theirs' ||
         after.dnd ||
         [...BY_HAND, 'dnd'].includes(kind) ||
         // Granting access carries out the user's own refused move of the ring slider.
-        (kind === 'access' && choicesOf(after) !== choicesOf(before)),
+        (access === 'dnd' && user.movedRingerUnderDnd),
 
     'a Do Not Disturb that the user starts is theirs': ([kind], before, after) =>
         kind !== 'dnd' || before.dnd || !after.dnd || after.ledger.dnd === 'theirs',

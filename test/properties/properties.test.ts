@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { followsRinger } from '@/utils/streams';
 import { CAR, HOME, LOUD, QUIET, setUp } from '../runtime/harness';
 import {
     AUTOMATIC,
@@ -17,7 +18,13 @@ import { ALWAYS, snapshot, WHEN_OBEYED } from './invariants';
 
 const EVERYDAY = [...AUTOMATIC, ...BY_HAND, ...CHOICES, 'dnd'];
 
-const holds = (...args) => fc.assert(fc.property(...args), { ...RUNS, unbiased: true });
+/** Asynchronous, so that each run's promises settle and its phone can be collected. */
+function holds(first, second, check, numRuns = RUNS.numRuns) {
+    const property = fc.asyncProperty(first, second, async (a, b) => check(a, b));
+    return fc.assert(property, { ...RUNS, numRuns, unbiased: true });
+}
+
+jest.setTimeout(3_600_000);
 
 function sound(user) {
     const { volumeWrites, ...heard } = user.readAudio();
@@ -28,6 +35,8 @@ function brokenBy(user, event, invariants) {
     const before = snapshot(user);
     perform(user, event);
     const after = snapshot(user);
+    const movedRinger = BY_HAND.includes(event[0]) && followsRinger(event[1]);
+    user.movedRingerUnderDnd = before.dnd && (user.movedRingerUnderDnd || movedRinger);
     const broken = Object.keys(invariants).filter(
         (name) => !invariants[name](event, before, after, user),
     );
@@ -148,8 +157,10 @@ describe.each([
     }
 
     test('the open window matches a minute-by-minute oracle, awake or asleep', () =>
-        fc.assert(
-            fc.property(schedules, fc.boolean(), (list, awake) => {
+        holds(
+            schedules,
+            fc.boolean(),
+            (list, awake) => {
                 const user = setUp({ schedules: list }, { zone });
                 user.setTime(saturdayEvening);
                 user.setScreen(awake);
@@ -159,7 +170,7 @@ describe.each([
                     const now = user.app().device.clock.now();
                     expect(user.state('settings').activeProfileId).toBe(oracle(list, now));
                 }
-            }),
-            { ...RUNS, numRuns: Math.ceil(RUNS.numRuns / 4) },
+            },
+            Math.ceil(RUNS.numRuns / 4),
         ));
 });

@@ -1,6 +1,7 @@
 import type { Stream } from '@/types/audio';
 import { SILENT, type Cause } from '@/types/levels';
 import { pctFor } from '@/utils/steps';
+import { followsRinger } from '@/utils/streams';
 import type { Scene, Turn, Write } from './model';
 import { heardSteps, isLocked, isMasked, leaderOf, put, slotOf } from './slots';
 import { ceilingOf, targetOf, type Target } from './targets';
@@ -11,7 +12,7 @@ const LOCK: Cause = { kind: 'lock', name: '' };
 
 /** Writing ring or notification could end a Do Not Disturb that the user started. */
 export const waitsForDnd = (scene: Scene, stream: Stream) =>
-    stream === 'ring' || stream === 'notification'
+    followsRinger(stream)
         ? scene.ledger.dnd === 'theirs'
         : scene.phone.dnd && isMasked(scene, stream);
 
@@ -64,6 +65,7 @@ export function planWrites(turn: Turn): Write[] {
     const { ledger, phone } = turn;
     const { output } = phone;
     const writes: Write[] = [];
+    ledger.ringerRequest = null;
     for (const stream of WRITE_ORDER) {
         const byHand = turn.asked?.stream === stream;
         if (leaderOf(turn, stream) !== stream || (!byHand && waits(turn, stream))) {
@@ -80,6 +82,9 @@ export function planWrites(turn: Turn): Write[] {
             ledger.sent = put(ledger.sent, slotOf(stream, output), steps);
             ledger.silencedAt = steps === SILENT ? turn.world.now : ledger.silencedAt;
             const pct = pctFor(steps, target.pct, phone.steps[stream]);
+            if (byHand && followsRinger(stream)) {
+                ledger.ringerRequest = { stream, pct };
+            }
             writes.push({ stream, output, from, steps, pct, reason });
         }
     }

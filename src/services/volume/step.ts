@@ -14,7 +14,7 @@ import {
 import { absorbReading } from './outsideChanges';
 import { planWrites } from './planWrites';
 import { readBack } from './readBack';
-import { put, slotOf } from './slots';
+import { leaderOf, put, slotOf } from './slots';
 import { followSurroundings } from './surroundings';
 import { targetOf } from './targets';
 
@@ -30,11 +30,10 @@ function start(turn: Turn, bootCount: number, before: VolumeState) {
     if (!world.enabled && turn.mute.muted && media.current > 0 && !wasMuting) {
         setByHand(turn, 'media', toPct(media.current, media));
     }
-    // Under the user's Do Not Disturb only their own hand writes these, so see it through.
-    for (const stream of ['ring', 'notification'] as const) {
-        if (before.ledger.dnd === 'theirs' && before.ledger.sent[stream] !== undefined) {
-            ask(turn, stream, targetOf(turn, stream).pct);
-        }
+    // Any other unfinished write follows from its target, but an automatic ringer change may wait.
+    const { ringerRequest } = before.ledger;
+    if (ringerRequest) {
+        ask(turn, leaderOf(turn, ringerRequest.stream), ringerRequest.pct);
     }
     const wanted = targetOf(turn, 'media').steps;
     if (phone.playing && wanted > media.current) {

@@ -1,5 +1,5 @@
 import { UNNAMED_DEVICE } from '@/config/defaults';
-import { STREAMS } from '@/types/audio';
+import { SPEAKER, STREAMS } from '@/types/audio';
 import { SILENT } from '@/types/levels';
 import { isRecent } from '@/utils/isRecent';
 import { findDevice } from '@/utils/lookup';
@@ -93,6 +93,10 @@ function followCall(turn: Turn, rerouted: boolean) {
     // Android keeps a call level for each route, so a different one here is nobody's change.
     if ((switched || rerouted) && turn.world.enabled) {
         ledger.seen = put(ledger.seen, 'call', undefined);
+    }
+    // Media follows a call to the earpiece, which has a level of its own too.
+    if (switched && phone.output === SPEAKER && turn.world.enabled) {
+        ledger.seen = put(ledger.seen, slotOf('media', SPEAKER), undefined);
     }
 }
 
