@@ -15,5 +15,5 @@ export const PROFILE_NAME_MAX = 30;
 export const HISTORY_LENGTH = 100;
 export const TIMED_PROFILE_MINUTES = [30, 60, 120] as const;
 
-/** What each swing must reach, in m/s² without gravity. */
-export const SHAKE_FORCE: Record<ShakeThreshold, number> = { low: 8, medium: 13, high: 19 };
+/** What each swing must reach, in m/s². A runner falls at 9.8 at most, so even low is above it. */
+export const SHAKE_FORCE: Record<ShakeThreshold, number> = { low: 11, medium: 15, high: 20 };
