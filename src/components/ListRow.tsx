@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCramped } from '@/hooks/useCramped';
 import { RADIUS, SPACE } from '@/theme';
 import { AppText, type Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconWell } from './IconWell';
 import { Touchable, type TouchableProps } from './Touchable';
-
-/** On a screen narrower than this, for its text size, the words need the icon's room. */
-const ICON_MIN_SCREEN_WIDTH = 240;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
     title: string;
@@ -43,12 +40,12 @@ export function ListRow({
     ...control
 }: ListRowProps) {
     const cramped = useCramped();
-    const { width, fontScale } = useWindowDimensions();
-    const hasRoom = width / fontScale >= ICON_MIN_SCREEN_WIDTH;
     const chevron = control.onPress && <Icon name="chevron-right" tone="muted" />;
     const content = (
         <>
-            {icon ? !cramped && <IconWell icon={icon} tone={tone} /> : leading}
+            {icon
+                ? !cramped && <IconWell icon={icon} tone={wellTone} inverted={inverted} />
+                : leading}
             <View style={styles.texts}>
                 <AppText variant={strong ? 'rowStrong' : 'row'} tone={tone}>
                     {title}

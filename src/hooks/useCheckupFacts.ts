@@ -1,4 +1,5 @@
 import { useEffect, useReducer } from 'react';
+import { useNeededAccess } from './useNeededAccess';
 import { usePreference, useRuntime, useSelect } from './useRuntime';
 
 /** What the check-up goes by. Android tells of most changes; `recheck` asks about the rest. */
@@ -13,11 +14,14 @@ export function useCheckupFacts() {
 
     const facts = {
         grants,
+        needed: useNeededAccess(),
         batteryRestricted,
         serviceEnabled: usePreference('serviceEnabled'),
         // A battery saver can stop the service without a word.
-        serviceRunning:
-            useSelect('service', ({ running }) => running) && device.service.isRunning(),
+        serviceRunning: useSelect(
+            'service',
+            ({ running }) => running && device.service.isRunning(),
+        ),
         lastWriteIgnored: useSelect('levels', (levels) => levels.lastWriteIgnored),
         fixedVolume: useSelect('levels', (levels) => levels.fixedVolume),
         lowRam: device.info.lowRam,

@@ -28,5 +28,7 @@ export function useProfileForm(profileId: string | undefined) {
         () => valibotResolver(profileDraftSchema(profiles, profileId)),
         [profiles, profileId],
     );
-    return { profile, form: useForm<ProfileDraft>({ defaultValues, resolver }) };
+    // With `all`, a schedule's missing days do not hide a fault in its times.
+    const form = useForm<ProfileDraft>({ defaultValues, resolver, criteriaMode: 'all' });
+    return { profile, form };
 }

@@ -73,7 +73,7 @@ export default function AppRulesScreen() {
                 </Banner>
             )}
             {rules.length === 0 && found.length > 0 && (
-                <Note text="Tap an app to set the levels that apply while it is open." />
+                <Note text="Tap an app to give it levels of its own." />
             )}
         </View>
     );

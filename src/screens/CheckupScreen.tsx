@@ -2,7 +2,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FindingList } from '@/components/checkup/FindingList';
 import { examine } from '@/components/checkup/findings';
-import { IconWell } from '@/components/IconWell';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { useCheckupFacts } from '@/hooks/useCheckupFacts';
@@ -27,13 +26,16 @@ export default function CheckupScreen() {
             <Card flush aria-live="polite">
                 <ListRow
                     strong
-                    leading={<IconWell inverted icon={failed > 0 ? 'alert-triangle' : 'check'} />}
+                    inverted
+                    icon={failed > 0 ? 'alert-triangle' : 'check'}
                     title={failed > 0 ? trouble : 'Everything is working'}
                     description={`${passed} of ${passed + failed} checks passed`}
                 />
             </Card>
             <FindingList heading="Needs attention" findings={findings.get('problem')} />
             <FindingList heading="If Android won’t let you" findings={findings.get('hint')} />
+            <FindingList heading="Recommended" findings={findings.get('advice')} />
+            <FindingList heading="Not needed yet" findings={findings.get('unneeded')} />
             <FindingList heading="Working" findings={findings.get('fine')} />
             <Button
                 variant="outlined"

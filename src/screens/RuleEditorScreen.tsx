@@ -81,7 +81,7 @@ export default function RuleEditorScreen({ route }: NativeStackScreenProps<Route
                     render={({ field }) => (
                         <SwitchRow
                             label="Hide the button and strips"
-                            description="They come back when you leave this app."
+                            description="While this app is open"
                             value={field.value}
                             onChange={field.onChange}
                         />

@@ -1,16 +1,8 @@
 import { nameKey } from './names';
 
-// Letters whose accent is part of the letter, and what a keyboard types for an apostrophe.
-const PLAIN: Record<string, string> = {
-    æ: 'ae',
-    đ: 'd',
-    ł: 'l',
-    ø: 'o',
-    œ: 'oe',
-    ς: 'σ',
-    '’': "'",
-};
-const NOT_PLAIN = new RegExp(`[\\u0300-\\u036F${Object.keys(PLAIN).join('')}]`, 'g');
+// Letters that Unicode does not split into a plain letter and an accent.
+const PLAIN: Record<string, string> = { æ: 'ae', đ: 'd', ł: 'l', ø: 'o', œ: 'oe', ς: 'σ' };
+const NOT_PLAIN = new RegExp(`[\\u0300-\\u036F'’${Object.keys(PLAIN).join('')}]`, 'g');
 
 const wordsOf = (text: string) =>
     nameKey(text)
@@ -18,7 +10,7 @@ const wordsOf = (text: string) =>
         .replace(NOT_PLAIN, (character) => PLAIN[character] ?? '')
         .split(' ');
 
-/** A name without its case, accents and spaces. Work it out once, not on each keystroke. */
+/** A name without its case, accents, apostrophes and spaces. Worked out once for each name. */
 export const searchKey = (name: string) => wordsOf(name).join('');
 
 /** Tests search keys for every word of the query, in any order. */

@@ -22,9 +22,9 @@ export function formatDays(days: number): string {
         : runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 }
 
-export function formatSchedule({ days, startMin, endMin }: Schedule, is24Hour: boolean): string {
+export function formatHours({ startMin, endMin }: Schedule, is24Hour: boolean): string {
     const times = `${formatMinute(startMin, is24Hour)}–${formatMinute(endMin, is24Hour)}`;
-    return `${formatDays(days)} ${times}${endMin < startMin ? ' next day' : ''}`;
+    return endMin < startMin ? `${times} next day` : times;
 }
 
 /** "17:00" today, "Mon 17:00" within the week before, and "4 Jan 17:00" otherwise. */

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/AppText';
@@ -5,7 +6,6 @@ import { Badge } from '@/components/Badge';
 import { Card, Divider } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { IconWell } from '@/components/IconWell';
 import { ListRow } from '@/components/ListRow';
 import { formatPct } from '@/components/Slider';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -36,26 +36,39 @@ export function DeviceCard({ device }: { device: BtDevice }) {
     const callLevel = call === null ? '' : ` · Call\u00A0${formatPct(call)}`;
     const handleDelete = () => bluetooth.forget(address);
 
+    // A control travels with the finger that swipes it, so letting go would count as a press.
+    const swiped = useRef(false);
+    const forgetSwipe = () => (swiped.current = false);
+    const unlessSwiped = (run: () => void) => () => swiped.current || run();
+
     return (
         <Swipeable
             overshootRight={false}
             rightThreshold={DELETE_SWIPE_DP}
             renderRightActions={renderBacking}
+            onSwipeableOpenStartDrag={() => (swiped.current = true)}
+            onSwipeableClose={forgetSwipe}
             onSwipeableOpen={handleDelete}
             containerStyle={styles.frame}
         >
-            <Card flush role="group" aria-label={name}>
+            <Card
+                flush
+                role="group"
+                aria-label={name}
+                onStartShouldSetResponderCapture={forgetSwipe}
+            >
                 <ListRow
                     strong
                     title={name}
                     description={`Media\u00A0${formatPct(media)}${callLevel}`}
-                    leading={<IconWell icon="bluetooth" inverted={connected} />}
+                    icon="bluetooth"
+                    inverted={connected}
                     trailing={
                         <IconButton
                             icon="trash-2"
                             tone="muted"
                             label={`Delete ${name}`}
-                            onPress={handleDelete}
+                            onPress={unlessSwiped(handleDelete)}
                         />
                     }
                     style={styles.summary}
@@ -71,7 +84,7 @@ export function DeviceCard({ device }: { device: BtDevice }) {
                     label="Auto-apply"
                     aria-label={`Auto-apply for ${name}`}
                     value={autoApply}
-                    onChange={(on) => bluetooth.setAutoApply(address, on)}
+                    onChange={unlessSwiped(() => bluetooth.setAutoApply(address, !autoApply))}
                 />
             </Card>
         </Swipeable>

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { IconWell } from '@/components/IconWell';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { Finding } from './findings';
@@ -26,12 +25,8 @@ export function FindingList({ heading, findings }: FindingListProps) {
                         <ListRow
                             title={title}
                             description={text}
-                            leading={
-                                <IconWell
-                                    icon={icon}
-                                    tone={verdict === 'problem' ? 'caution' : 'text'}
-                                />
-                            }
+                            icon={icon}
+                            wellTone={verdict === 'problem' ? 'caution' : 'text'}
                             trailing={verdict === 'fine' && <Icon name="check" tone="granted" />}
                             style={verdict !== 'fine' && styles.atStart}
                         >

@@ -1,17 +1,11 @@
 import { Button } from '@/components/Button';
 import { GrantButton } from '@/components/GrantButton';
+import { RestrictedSettingsHelp } from '@/components/RestrictedSettingsHelp';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { SystemPage } from '@/types/access';
 import type { Remedy } from './findings';
 
-const PAGE_LABELS: Record<SystemPage, string> = {
-    appInfo: 'Open App info',
-    battery: 'Open battery settings',
-    sound: 'Open sound settings',
-};
-
 export function RemedyButton({ remedy }: { remedy: Remedy }) {
-    const { device, masterSwitch } = useRuntime();
+    const { device, masterSwitch, reportCrash } = useRuntime();
     const { permissions, service } = device;
     switch (remedy) {
         case 'turnOn':
@@ -24,14 +18,18 @@ export function RemedyButton({ remedy }: { remedy: Remedy }) {
                     <Button compact label="Add widget" onPress={() => service.offer('widget')} />
                 )
             );
+        case 'unrestrict':
+            return <RestrictedSettingsHelp variant="solid" label="Show me how" />;
         default:
             return 'grant' in remedy ? (
                 <GrantButton access={remedy.grant} />
             ) : (
                 <Button
                     compact
-                    label={PAGE_LABELS[remedy.open]}
-                    onPress={() => permissions.open(remedy.open)}
+                    label={`Open ${remedy.open} settings`}
+                    onPress={() =>
+                        permissions.open(remedy.open).catch((error) => reportCrash(error, 'access'))
+                    }
                 />
             );
     }

@@ -1,6 +1,6 @@
 import { ACCESS_TEXTS } from '@/components/accessTexts';
 import type { IconName } from '@/components/Icon';
-import { ACCESSES, type Access, type Grants, type SystemPage } from '@/types/access';
+import { ACCESSES, type Access, type Grants } from '@/types/access';
 
 const ANDROID_13 = 33;
 const ANDROID_15 = 35;
@@ -8,6 +8,8 @@ const ANDROID_17 = 37;
 
 export interface Facts {
     grants: Grants;
+    /** What the features in use call for. */
+    needed: Access[];
     serviceEnabled: boolean;
     serviceRunning: boolean;
     batteryRestricted: boolean;
@@ -17,11 +19,17 @@ export interface Facts {
     apiLevel: number;
 }
 
-export type Remedy = { grant: Access } | { open: SystemPage } | 'turnOn' | 'restart' | 'addWidget';
+export type Remedy =
+    | { grant: Access }
+    | { open: 'battery' | 'sound' }
+    | 'turnOn'
+    | 'restart'
+    | 'addWidget'
+    | 'unrestrict';
 
 export interface Finding {
     /** A hint is a likely reason for a problem, which Android gives no way to test. */
-    verdict: 'problem' | 'hint' | 'fine';
+    verdict: 'problem' | 'hint' | 'advice' | 'unneeded' | 'fine';
     icon: IconName;
     title: string;
     text: string;
@@ -53,10 +61,28 @@ function volumeProblem({ fixedVolume, lastWriteIgnored }: Facts): Problem | fals
     return (fixedVolume || lastWriteIgnored) && { text, remedy: { open: 'sound' } };
 }
 
-function checkAccess(access: Access, granted: boolean) {
+function checkBattery({ batteryRestricted }: Facts): Finding {
+    const exempt = check('battery', 'Battery', 'Thumbwheel is not restricted.', false);
+    // Android optimises every app at first, and on many phones that does no harm.
+    const text =
+        'Some phones stop the service to save battery. To keep the button, set Thumbwheel to Unrestricted or Not optimised.';
+    return batteryRestricted
+        ? { ...exempt, verdict: 'advice', text, remedy: { open: 'battery' } }
+        : exempt;
+}
+
+function checkAccess(access: Access, { grants, needed }: Facts): Finding {
     const { icon, name, purpose, without } = ACCESS_TEXTS[access];
-    const problem = { text: `Not allowed. ${without}`, remedy: { grant: access } };
-    return check(icon, name, purpose, !granted && problem);
+    const remedy = { grant: access };
+    if (!grants[access] && !needed.includes(access)) {
+        return { verdict: 'unneeded', icon, title: name, text: purpose, remedy };
+    }
+    return check(
+        icon,
+        name,
+        purpose,
+        !grants[access] && { text: `Not allowed. ${without}`, remedy },
+    );
 }
 
 function hintsFor({ grants, lowRam, apiLevel }: Facts): Finding[] {
@@ -76,8 +102,8 @@ function hintsFor({ grants, lowRam, apiLevel }: Facts): Finding[] {
         hints.push({
             icon: 'unlock',
             title: 'Installed from a file?',
-            text: 'Android may grey out the switch. Try it once, then open App info, tap the three dots at the top and choose “Allow restricted settings”.',
-            remedy: { open: 'appInfo' },
+            text: 'Android may grey out the switch until you choose “Allow restricted settings” in App info.',
+            remedy: 'unrestrict',
         });
     }
     if (!grants.accessibility && apiLevel >= ANDROID_17) {
@@ -99,15 +125,7 @@ export const examine = (facts: Facts): Finding[] => [
         'No sign of the phone ignoring them.',
         volumeProblem(facts),
     ),
-    check(
-        'battery',
-        'Battery',
-        'Thumbwheel is not restricted.',
-        facts.batteryRestricted && {
-            text: 'Battery saving may stop the service and take the button away. Set Thumbwheel to Unrestricted, or Not optimised.',
-            remedy: { open: 'battery' },
-        },
-    ),
-    ...ACCESSES.map((access) => checkAccess(access, facts.grants[access])),
+    checkBattery(facts),
+    ...ACCESSES.map((access) => checkAccess(access, facts)),
     ...hintsFor(facts),
 ];

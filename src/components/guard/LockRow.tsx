@@ -1,4 +1,3 @@
-import { IconWell } from '@/components/IconWell';
 import { formatPct } from '@/components/Slider';
 import { STREAM_ICONS } from '@/components/streamIcons';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -15,7 +14,8 @@ export function LockRow({ stream }: { stream: Stream }) {
         <SwitchRow
             label={`Lock ${STREAM_NAMES[stream].toLowerCase()}`}
             description={held ? `Held at ${level}` : `Now ${level}`}
-            leading={<IconWell icon={STREAM_ICONS[stream]} inverted={held} />}
+            icon={STREAM_ICONS[stream]}
+            inverted={held}
             value={locked}
             onChange={(on) => guard.setLocked(stream, on)}
         />

@@ -9,7 +9,7 @@ import { formatPct } from '@/components/Slider';
 import { STREAM_NAMES } from '@/config/messages';
 import { useRuntime, useSelect } from '@/hooks/useRuntime';
 import { SPACE } from '@/theme';
-import type { Stream } from '@/types/audio';
+import { STREAMS, type Stream } from '@/types/audio';
 import { SILENT, type AutomaticChange } from '@/types/levels';
 import { groupBy } from '@/utils/groupBy';
 import { formatPastTime } from '@/utils/timeTexts';
@@ -24,6 +24,9 @@ interface ChangeCardProps {
 
 const reasonOf = ({ cause, ended }: AutomaticChange) =>
     describeCause(cause) + (ended ? ' ended' : '');
+
+const inPanelOrder = (changes: AutomaticChange[]) =>
+    STREAMS.flatMap((stream) => changes.filter((change) => change.stream === stream));
 
 function formatLevel(stream: Stream, pct: number) {
     if (pct === SILENT) {
@@ -71,7 +74,7 @@ export function ChangeCard({ changes, children }: ChangeCardProps) {
                     />
                     <Divider />
                     <View role="list" style={styles.lines}>
-                        {group.map((change) => (
+                        {inPanelOrder(group).map((change) => (
                             <ChangeLine key={change.stream} change={change} />
                         ))}
                     </View>

@@ -30,7 +30,7 @@ export function ProfileLevelCard({ control, stream }: ProfileLevelCardProps) {
     } else if (stream === 'notification' && ringerOff && field.value > 0) {
         extra = <Note text={OBSTACLE_TEXTS.ringerOff} />;
     } else if (stream === 'alarm' && field.value < FAINT_ALARM_PCT) {
-        extra = <Note tone="caution" text="Alarms will be faint. You could sleep through one." />;
+        extra = <Note tone="caution" text="An alarm this faint may not wake you." />;
     }
 
     return (

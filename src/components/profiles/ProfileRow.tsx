@@ -11,7 +11,7 @@ import { formatPct } from '@/components/Slider';
 import { useRuntime, useSelect } from '@/hooks/useRuntime';
 import { SPACE } from '@/theme';
 import type { Profile, Schedule } from '@/types/records';
-import { formatSchedule } from '@/utils/timeTexts';
+import { formatDays, formatHours } from '@/utils/timeTexts';
 
 /** With less room than this for the name, the buttons move below it. */
 const CHOICE_MIN_WIDTH = 160;
@@ -28,9 +28,10 @@ function describeLevels({ media, ring, ringerMode }: Profile) {
     return `Media\u00A0${formatPct(media)} · ${ring > 0 ? `Ring\u00A0${formatPct(ring)}` : off}`;
 }
 
+/** In parts, so that a line never breaks inside the hours. */
 function describeSchedules([first, ...others]: Schedule[], is24Hour: boolean) {
-    const more = others.length > 0 ? ` and ${others.length} more` : '';
-    return first ? formatSchedule(first, is24Hour) + more : '';
+    const more = others.length > 0 ? [`and ${others.length} more`] : [];
+    return first ? [formatDays(first.days), formatHours(first, is24Hour), ...more] : [];
 }
 
 export const ProfileRow = memo(({ profile, schedules = [], onForAWhile }: ProfileRowProps) => {
@@ -38,9 +39,10 @@ export const ProfileRow = memo(({ profile, schedules = [], onForAWhile }: Profil
     const { profiles } = useRuntime();
     const navigation = useNavigation();
     const active = useSelect('settings', ({ activeProfileId }) => activeProfileId === id);
-    const times = useSelect('agenda', ({ is24Hour }) => describeSchedules(schedules, is24Hour));
+    const is24Hour = useSelect('agenda', (agenda) => agenda.is24Hour);
     const flexBasis = CHOICE_MIN_WIDTH * useWindowDimensions().fontScale;
     const levels = describeLevels(profile);
+    const times = describeSchedules(schedules, is24Hour);
 
     return (
         <Card flush style={[styles.card, listRowSpacing]}>
@@ -48,7 +50,7 @@ export const ProfileRow = memo(({ profile, schedules = [], onForAWhile }: Profil
                 role="radio"
                 aria-label={name}
                 aria-checked={active}
-                accessibilityHint={`${levels}. ${times}`}
+                accessibilityHint={`${levels}. ${times.join(' ')}`}
                 title={name}
                 description={levels}
                 strong={active}
@@ -57,7 +59,15 @@ export const ProfileRow = memo(({ profile, schedules = [], onForAWhile }: Profil
                 onPress={() => profiles.pick(id)}
                 style={[styles.choice, { flexBasis }]}
             >
-                {!!times && <AppText variant="detail">{times}</AppText>}
+                {times.length > 0 && (
+                    <View style={styles.times}>
+                        {times.map((part) => (
+                            <AppText key={part} variant="detail">
+                                {part}
+                            </AppText>
+                        ))}
+                    </View>
+                )}
             </ListRow>
             <View style={styles.buttons}>
                 <IconButton
@@ -85,5 +95,6 @@ const styles = StyleSheet.create({
         paddingEnd: SPACE.xs,
     },
     choice: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.lg, paddingEnd: SPACE.xs },
+    times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
     buttons: { flexDirection: 'row' },
 });

@@ -18,17 +18,16 @@ interface TimeButtonProps {
 
 /** A time of day that opens the phone's own picker. */
 export function TimeButton({ label, minute, nextDay = false, invalid, onChange }: TimeButtonProps) {
-    const { timePicker } = useRuntime().device;
+    const { device, reportCrash } = useRuntime();
     const time = useSelect('agenda', ({ is24Hour }) => formatMinute(minute, is24Hour));
     const borderColor = usePalette()[invalid ? 'danger' : 'outline'];
     const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
 
-    const handlePress = async () => {
-        const picked = await timePicker.pick(minute);
-        if (picked !== null) {
-            onChange(picked);
-        }
-    };
+    const handlePress = () =>
+        device.timePicker.pick(minute).then(
+            (picked) => picked !== null && onChange(picked),
+            (error) => reportCrash(error, 'time picker'),
+        );
 
     return (
         <Touchable
@@ -36,13 +35,13 @@ export function TimeButton({ label, minute, nextDay = false, invalid, onChange }
             onPress={handlePress}
             style={[styles.button, { borderColor, flexBasis }]}
         >
-            <AppText variant="caption" tone="muted">
-                {label}
-            </AppText>
-            <View style={styles.value}>
-                <AppText variant="heading">{time}</AppText>
+            <View style={styles.caption}>
+                <AppText variant="caption" tone="muted">
+                    {label}
+                </AppText>
                 {nextDay && <AppText variant="badge">next day</AppText>}
             </View>
+            <AppText variant="heading">{time}</AppText>
         </Touchable>
     );
 }
@@ -56,5 +55,10 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.well,
         borderWidth: 1,
     },
-    value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+    caption: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: SPACE.sm,
+    },
 });

@@ -46,6 +46,7 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
                 <Chip
                     role="checkbox"
                     label="Unchanged"
+                    icon={unchanged ? 'check-square' : 'square'}
                     aria-label={`${name} unchanged`}
                     selected={unchanged}
                     onPress={handleToggle}
