@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isAppInFront } from '../phone/visibility';
 import { FrontApp } from './apps/FrontApp';
 import { ControlPanel, FoldedControlPanel } from './panel/ControlPanel';
 import { AppWindow } from './screen/AppWindow';
@@ -15,7 +16,8 @@ import { useIsDesk } from './viewport';
 export function Page() {
     const isDesk = useIsDesk();
     const [unfolded, setUnfolded] = useState(false);
-    const { display, shadeOpen, prompt } = usePhoneValue(({ state, process }) => ({
+    const { appInFront, display, shadeOpen, prompt } = usePhoneValue(({ state, process }) => ({
+        appInFront: isAppInFront(state),
         display: state.display,
         shadeOpen: state.shadeOpen,
         prompt: process?.dialog?.prompt,
@@ -26,8 +28,15 @@ export function Page() {
 
     return (
         <>
-            <main className="screen">
-                <h1 className="for-readers">Simulated phone</h1>
+            <header className="for-readers">
+                <h1>Simulated phone</h1>
+            </header>
+            {/* The app has a main landmark of its own. */}
+            <div
+                className="screen"
+                role={appInFront && !covered ? undefined : 'main'}
+                data-testid="screen"
+            >
                 <div inert={underPanel}>
                     <AppWindow covered={covered} />
                     <div inert={covered}>{unlocked && <FrontApp />}</div>
@@ -43,7 +52,7 @@ export function Page() {
                     onPanelChange={isDesk ? undefined : setUnfolded}
                 />
                 {!underPanel && <Backlight />}
-            </main>
+            </div>
             {isDesk && (
                 <aside className="controls beside" aria-label="Simulator">
                     <ControlPanel />

@@ -2,9 +2,13 @@ import { Dimensions } from 'react-native';
 import { TYPE } from '@/theme';
 import type { PagePhone } from './usePhone';
 
+// From Android 14, text that is already large grows less.
+const FULLY_SCALED_DP = 16;
+const scaled = (dp: number, scale: number) => dp + Math.min(dp, FULLY_SCALED_DP) * (scale - 1);
+
 // Text takes its type as an inline style. Icons are text too, but keep their size on Android.
 const scaleRule = (property: string, dp: number, scale: number) =>
-    `[style*="${property}: ${dp}px"]:not([style*=Feather]) { ${property}: ${dp * scale}px !important; }`;
+    `[style*="${property}: ${dp}px"]:not([style*=Feather]) { ${property}: ${scaled(dp, scale)}px !important; }`;
 
 const rulesFor = (scale: number) =>
     Object.values(TYPE).flatMap((type) => [

@@ -3,7 +3,10 @@ import { CAFE, KEYBOARD, MAPS, MUSIC, SETTINGS, VIDEO, WEATHER } from './sampleA
 
 // A ground colour and a white line drawing on a 48 by 48 canvas.
 const ICONS: Record<string, [ground: string, path: string]> = {
-    [OWN_PACKAGE]: ['#000000', 'M19 14h10M16 19h16M14 24h20M16 29h16M19 34h10'],
+    [OWN_PACKAGE]: [
+        '#000000',
+        'M20 15h8M20 19h8M20 24h8M20 29h8M20 33h8M15 17a11 11 0 0 0 0 14zM33 17a11 11 0 0 1 0 14z',
+    ],
     [MUSIC]: ['#262626', 'M20 31V16l13-3v15M20 31a3 3 0 1 1 0-.1M33 28a3 3 0 1 1 0-.1M20 21l13-3'],
     [VIDEO]: ['#525252', 'M19 15l15 9-15 9z'],
     [MAPS]: ['#404040', 'M24 13l9 22-9-5-9 5z'],

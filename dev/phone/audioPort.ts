@@ -1,14 +1,13 @@
 import { BOOST_UNSUPPORTED, type AudioControl, type WriteResult } from '@/native/AudioControl';
 import { SPEAKER, UNNAMED_BLUETOOTH, WIRED } from '@/types/audio';
+import { followsRinger, mapStreams } from '@/utils/streams';
 import { promised, type AppProcess } from './appProcess';
 import { killApp } from './lifecycle';
 import {
     changeLevel,
     changeRingerMode,
-    followsRinger,
     holderOf,
     passesHearingLimit,
-    perStream,
     stepsOf,
 } from './soundLevels';
 import type { PhoneState, SoundState } from './state';
@@ -54,7 +53,7 @@ export function audioPort(system: System, process: AppProcess): AudioControl {
 
     return {
         read: () => ({
-            steps: perStream((stream) => stepsOf(sound, stream)),
+            steps: mapStreams((stream) => stepsOf(sound, stream)),
             output: outputSeenByApp(state),
             ringerMode: sound.ringerMode,
             dnd: sound.dnd !== null,

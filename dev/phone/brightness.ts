@@ -1,11 +1,12 @@
 import type { Brightness, BrightnessReading } from '@/native/Brightness';
+import { clamp } from '@/utils/clamp';
 import { promised, type AppProcess } from './appProcess';
 import type { System } from './system';
 
 function changeBrightness({ state, process }: System, change: Partial<BrightnessReading>) {
     const before = state.brightness;
     const { pct, adaptive } = { ...before, ...change };
-    state.brightness = { pct: Math.min(100, Math.max(0, Math.round(pct))), adaptive };
+    state.brightness = { pct: clamp(Math.round(pct), 0, 100), adaptive };
     if (state.brightness.pct !== before.pct || adaptive !== before.adaptive) {
         process?.events.brightness.emit();
     }

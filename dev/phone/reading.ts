@@ -1,6 +1,7 @@
 import type { Frame, SurfaceId } from '@/types/overlay';
+import { mapStreams } from '@/utils/streams';
 import { metricsOf } from './screen';
-import { levelOf, perStream } from './soundLevels';
+import { levelOf } from './soundLevels';
 import type { System } from './system';
 import { overlaysCanShow } from './visibility';
 import { toLocalTime } from './zone';
@@ -15,7 +16,7 @@ export interface WindowReading extends Frame {
 export type PhoneReading = ReturnType<typeof readPhone>;
 
 export const readAudio = ({ state: { sound, counts }, process }: System) => ({
-    steps: perStream((stream) => levelOf(sound, stream)),
+    steps: mapStreams((stream) => levelOf(sound, stream)),
     ringerMode: sound.ringerMode,
     dnd: sound.dnd !== null,
     output: sound.output,

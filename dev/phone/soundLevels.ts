@@ -1,17 +1,9 @@
 import { SPEAKER, WIRED, type RingerMode, type Stream, type StreamSteps } from '@/types/audio';
+import { clamp } from '@/utils/clamp';
+import { followsRinger } from '@/utils/streams';
 import type { SoundState } from './state';
 
 const MIN_STEPS = { media: 0, ring: 0, notification: 0, alarm: 1, call: 1 };
-
-export const perStream = <Value>(valueOf: (stream: Stream) => Value): Record<Stream, Value> => ({
-    media: valueOf('media'),
-    ring: valueOf('ring'),
-    notification: valueOf('notification'),
-    alarm: valueOf('alarm'),
-    call: valueOf('call'),
-});
-
-export const followsRinger = (stream: Stream) => stream === 'ring' || stream === 'notification';
 
 /** The stream that holds this one's level. */
 export const holderOf = (sound: SoundState, stream: Stream) =>
@@ -62,7 +54,7 @@ export function changeLevel(sound: SoundState, stream: Stream, steps: number): b
         return false;
     }
     const { current, min, max } = stepsOf(sound, holder);
-    const level = Math.min(max, Math.max(min, Math.trunc(steps)));
+    const level = clamp(Math.trunc(steps), min, max);
     if (holder === 'ring' && level === 0) {
         return changeRingerMode(sound, 'vibrate');
     }

@@ -50,9 +50,8 @@ export const ControlPanel = memo(() => (
         <div className="intro">
             <h2>Simulator</h2>
             <p className="muted">
-                The real app runs on this model of an Android phone. Let it appear on top, switch it
-                on, then press the round key and launch the music app. Click the status bar for the
-                shade. Everything below happens to the phone from outside.
+                The real app runs on this model of Android. Give it access and switch it on, then
+                press the round key and launch the music app. The status bar opens the shade.
             </p>
             <Vitals />
         </div>

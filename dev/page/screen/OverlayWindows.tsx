@@ -65,7 +65,7 @@ export function OverlayWindows() {
     const handleFingerDown = useFingerCount();
 
     return (
-        <div onPointerDownCapture={handleFingerDown}>
+        <div role="region" aria-label="Overlay layer" onPointerDownCapture={handleFingerDown}>
             <Dimmer />
             {surfaces.map((surface) => (
                 <OverlayWindow key={surface} surface={surface} />
