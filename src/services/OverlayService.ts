@@ -112,6 +112,9 @@ export function createOverlayService(
         edge,
         redraw,
         openPanel: guarded('panel', () => {
+            if (notice.getState().current?.text === PANEL_CRASH_TEXT) {
+                notices.dismiss();
+            }
             retries.now();
             setIfChanged(panel, { open: canDraw() });
         }),
