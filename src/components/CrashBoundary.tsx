@@ -20,7 +20,7 @@ function CrashPage({ onRetry }: { onRetry: () => void }) {
                 <EmptyState
                     icon="alert-octagon"
                     title="Something went wrong"
-                    text="This screen could not be shown. Your settings are safe."
+                    text="Your settings and profiles are safe."
                 >
                     <Button label="Try again" onPress={onRetry} />
                 </EmptyState>

@@ -7,13 +7,11 @@ import { SIZE, SPACE } from '@/theme';
 /** The page colour, with its content kept clear of the system bars and the keyboard. */
 export function Page({ children }: { children: ReactNode }) {
     return (
-        <KeyboardAvoidingView
-            role="main"
-            behavior="padding"
-            style={[styles.fill, { backgroundColor: usePalette().page }]}
-        >
-            <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
-        </KeyboardAvoidingView>
+        <SafeAreaView style={[styles.fill, { backgroundColor: usePalette().page }]}>
+            <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
+                {children}
+            </KeyboardAvoidingView>
+        </SafeAreaView>
     );
 }
 

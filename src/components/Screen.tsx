@@ -6,9 +6,8 @@ import { SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, pageColumn } from './Page';
+import { Title } from './Title';
 
-/** The title is large already, and must leave room for the content. */
-const TITLE_MAX_SCALE = 1.3;
 const PREVIEW_HEIGHT = 148;
 
 interface ScreenProps {
@@ -53,14 +52,7 @@ export function Screen({
                 />
             )}
             <View style={styles.fill}>
-                <AppText
-                    role="heading"
-                    variant={root ? 'display' : 'title'}
-                    maxFontSizeMultiplier={TITLE_MAX_SCALE}
-                    numberOfLines={2}
-                >
-                    {title}
-                </AppText>
+                <Title variant={root ? 'display' : 'title'} text={title} />
                 {!!subtitle && <AppText tone="muted">{subtitle}</AppText>}
             </View>
             {action}
@@ -104,7 +96,8 @@ const styles = StyleSheet.create({
     },
     rootHeader: { paddingBottom: SPACE.xs },
     beside: { flexDirection: 'row', width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
-    topPreview: { height: PREVIEW_HEIGHT, paddingBottom: SPACE.sm },
+    // It gives way when the keyboard takes the room.
+    topPreview: { height: PREVIEW_HEIGHT, maxHeight: '36%', paddingBottom: SPACE.sm },
     sidePreview: {
         width: '32%',
         paddingStart: SPACE.gutter,

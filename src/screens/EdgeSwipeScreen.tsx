@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AccessBanner } from '@/components/AccessBanner';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
@@ -8,28 +9,46 @@ import { SettingChoices } from '@/components/settings/SettingChoices';
 import { SettingSlider, type Draft } from '@/components/settings/SettingSlider';
 import { SettingSwitch } from '@/components/settings/SettingSwitch';
 import { formatCount, formatDp } from '@/components/settings/settingTexts';
+import { Toggle } from '@/components/Toggle';
+import { Touchable } from '@/components/Touchable';
+import { usePreference, useRuntime } from '@/hooks/useRuntime';
 
 export default function EdgeSwipeScreen() {
     const [draft, setDraft] = useState<Draft>({});
+    const { changeSettings } = useRuntime();
+    const enabled = usePreference('edgeEnabled');
+
+    // As the first row, it would lie under the floating button's default place.
+    const headerSwitch = (
+        <Touchable
+            role="switch"
+            aria-label="Edge swipe"
+            aria-checked={enabled}
+            onPress={() => changeSettings({ edgeEnabled: !enabled })}
+            style={styles.switch}
+        >
+            <Toggle on={enabled} />
+        </Touchable>
+    );
+
     return (
-        <Screen title="Edge swipe" preview={<EdgePreview draft={draft} />}>
+        <Screen
+            title="Edge swipe"
+            subtitle={enabled ? 'On' : 'Off'}
+            action={headerSwitch}
+            preview={<EdgePreview draft={draft} />}
+        >
             <ServiceBanner />
             <AccessBanner access="overlay" />
-            <Card flush>
-                <SettingSwitch
-                    setting="edgeEnabled"
-                    label="Use edge swipe"
-                    description="Slide up or down the edge of the screen to change media volume."
-                />
-            </Card>
             <SettingChoices
                 setting="edgeSide"
                 label="Edge"
-                description="Taps on a strip do not reach the app below."
+                description="Slide up or down it to change media volume."
             />
             <SettingSlider
                 setting="edgeWidthDp"
                 label="Strip width"
+                description="Taps on a strip do not reach the app below."
                 keyStep={2}
                 format={formatDp}
                 onDraft={setDraft}
@@ -57,3 +76,7 @@ export default function EdgeSwipeScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    switch: { justifyContent: 'center' },
+});

@@ -26,13 +26,6 @@ export default function FloatingButtonScreen() {
         <Screen title="Floating button" preview={<ButtonPreview draft={draft} />}>
             <ServiceBanner />
             <AccessBanner access="overlay" />
-            <Card flush>
-                <SettingSwitch
-                    setting="buttonVisible"
-                    label="Show the button"
-                    description="The quick settings tile does this too."
-                />
-            </Card>
             <SettingSlider
                 setting="buttonSizeDp"
                 label="Size"
@@ -42,6 +35,13 @@ export default function FloatingButtonScreen() {
             />
             <SettingSlider setting="buttonOpacity" label="Opacity" keyStep={5} onDraft={setDraft} />
             <ColorCard onDraft={setDraft} />
+            <Card flush>
+                <SettingSwitch
+                    setting="buttonVisible"
+                    label="Show the button"
+                    description="The quick settings tile does this too."
+                />
+            </Card>
             <Button
                 variant="outlined"
                 icon="rotate-ccw"

@@ -1,37 +1,43 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GrantList } from '@/components/onboarding/GrantList';
 import { LAST_TOUR_PAGE, Tour, type TourHandle } from '@/components/onboarding/Tour';
 import { WelcomeFooter } from '@/components/onboarding/WelcomeFooter';
 import { Page, pageColumn } from '@/components/Page';
 import { RestrictedSettingsHelp } from '@/components/RestrictedSettingsHelp';
 import { useLandscape } from '@/hooks/useLandscape';
+import { SIZE } from '@/theme';
 
 export default function WelcomeScreen() {
-    const landscape = useLandscape();
-    const tour = useRef<TourHandle>(null);
+    const { width, fontScale } = useWindowDimensions();
+    const sideBySide = useLandscape() && width / fontScale >= SIZE.page;
+    const pager = useRef<TourHandle>(null);
     const [page, setPage] = useState(0);
+
+    const tour = <Tour ref={pager} page={page} onPageChange={setPage} />;
+    const handleNext = () => pager.current?.turnTo(page + 1);
     return (
         <Page>
-            <ScrollView contentContainerStyle={[styles.grow, landscape && styles.sideBySide]}>
-                <View style={landscape ? styles.tourBeside : styles.grow}>
-                    <Tour ref={tour} page={page} onPageChange={setPage} />
+            <View style={styles.columns}>
+                {sideBySide && <View style={styles.aside}>{tour}</View>}
+                <View style={styles.main}>
+                    <ScrollView contentContainerStyle={styles.content}>
+                        {!sideBySide && tour}
+                        <View style={pageColumn}>
+                            <GrantList />
+                            <RestrictedSettingsHelp />
+                        </View>
+                    </ScrollView>
+                    <WelcomeFooter onNext={page < LAST_TOUR_PAGE ? handleNext : undefined} />
                 </View>
-                <View style={[pageColumn, landscape && styles.listBeside]}>
-                    <GrantList />
-                    <RestrictedSettingsHelp />
-                </View>
-            </ScrollView>
-            <WelcomeFooter
-                onNext={page < LAST_TOUR_PAGE ? () => tour.current?.turnTo(page + 1) : undefined}
-            />
+            </View>
         </Page>
     );
 }
 
 const styles = StyleSheet.create({
-    grow: { flexGrow: 1 },
-    sideBySide: { flexDirection: 'row' },
-    tourBeside: { width: '44%' },
-    listBeside: { width: '56%' },
+    columns: { flex: 1, flexDirection: 'row' },
+    aside: { width: '44%' },
+    main: { flex: 1 },
+    content: { flexGrow: 1, justifyContent: 'center' },
 });

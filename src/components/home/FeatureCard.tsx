@@ -6,10 +6,9 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/IconWell';
 import { Touchable } from '@/components/Touchable';
+import { useCramped } from '@/hooks/useCramped';
 import { RADIUS, SIZE, SPACE } from '@/theme';
 import type { Feature, FeatureState } from './features';
-
-const TWO_COLUMN_WIDTH = 280;
 
 interface FeatureCardProps {
     feature: Feature;
@@ -20,11 +19,10 @@ interface FeatureCardProps {
 /** Four columns, two or one, so that the eight cards always fill their rows. */
 function useCardBasis() {
     const { width, fontScale } = useWindowDimensions();
-    const room = Math.min(width, SIZE.page) / fontScale;
-    if (room >= SIZE.page) {
-        return '21%';
+    if (useCramped()) {
+        return '100%';
     }
-    return room >= TWO_COLUMN_WIDTH ? '40%' : '100%';
+    return Math.min(width, SIZE.page) / fontScale >= SIZE.page ? '21%' : '40%';
 }
 
 export const FeatureCard = memo(({ feature, status, state }: FeatureCardProps) => {

@@ -2,6 +2,7 @@ import { Card, Divider } from '@/components/Card';
 import { IconWell } from '@/components/IconWell';
 import { SettingSwitch } from '@/components/settings/SettingSwitch';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useCramped } from '@/hooks/useCramped';
 import { usePreference, useRuntime, useSelect } from '@/hooks/useRuntime';
 
 function describeService(enabled: boolean, buttonShown: boolean) {
@@ -13,6 +14,7 @@ function describeService(enabled: boolean, buttonShown: boolean) {
 
 export function MasterCard() {
     const { masterSwitch } = useRuntime();
+    const cramped = useCramped();
     const enabled = usePreference('serviceEnabled');
     const buttonVisible = usePreference('buttonVisible');
     const mayDraw = useSelect('access', ({ overlay }) => overlay);
@@ -22,7 +24,7 @@ export function MasterCard() {
                 strong
                 label="Volume service"
                 description={describeService(enabled, buttonVisible && mayDraw)}
-                leading={<IconWell icon="power" inverted={enabled} />}
+                leading={!cramped && <IconWell icon="power" inverted={enabled} />}
                 value={enabled}
                 onChange={masterSwitch.setEnabled}
             />

@@ -42,7 +42,7 @@ export const FEATURES: Feature[] = [
         inUse: ({ settings }) => settings.buttonVisible,
         describe: ({ settings }) =>
             settings.buttonVisible
-                ? `${formatDp(settings.buttonSizeDp)}, ${settings.buttonOpacity}% opacity`
+                ? `${formatDp(settings.buttonSizeDp)} · ${settings.buttonOpacity}%`
                 : 'Hidden',
     },
     {

@@ -1,13 +1,17 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
+import { Title } from '@/components/Title';
 import { usePalette } from '@/hooks/usePalette';
 import { useSelect } from '@/hooks/useRuntime';
 import { RADIUS, SPACE } from '@/theme';
 import { AppLevelsArt } from './AppLevelsArt';
 import { DimmerArt } from './DimmerArt';
 import { PanelArt } from './PanelArt';
+
+/** Breaks each text into two even lines. */
+const TEXT_WIDTH = 272;
 
 const PAGES = [
     {
@@ -41,6 +45,7 @@ interface TourProps {
 
 export function Tour({ page, onPageChange, ref }: TourProps) {
     const { accent, outline } = usePalette();
+    const maxWidth = TEXT_WIDTH * useWindowDimensions().fontScale;
     const animated = !useReducedMotion();
     const inFront = useSelect('screen', ({ appInFront }) => appInFront);
     const pager = useRef<ScrollView>(null);
@@ -63,9 +68,12 @@ export function Tour({ page, onPageChange, ref }: TourProps) {
                 aria-label="What Thumbwheel does"
                 tabIndex={0}
                 showsHorizontalScrollIndicator={false}
+                onContentSizeChange={() =>
+                    pager.current?.scrollTo({ x: page * width, animated: false })
+                }
                 scrollEventThrottle={32}
                 onScroll={({ nativeEvent }) =>
-                    onPageChange(Math.round(nativeEvent.contentOffset.x / width))
+                    onPageChange(Math.round(nativeEvent.contentOffset.x / Math.max(width, 1)))
                 }
             >
                 {width > 0 &&
@@ -80,10 +88,8 @@ export function Tour({ page, onPageChange, ref }: TourProps) {
                                     <Art playing={inFront && index === page} />
                                 </View>
                             </View>
-                            <AppText role="heading" variant="display" centered>
-                                {title}
-                            </AppText>
-                            <AppText tone="muted" centered style={styles.text}>
+                            <Title variant="display" text={title} centered />
+                            <AppText tone="muted" centered style={[styles.text, { maxWidth }]}>
                                 {text}
                             </AppText>
                         </View>
@@ -109,7 +115,7 @@ const styles = StyleSheet.create({
     tour: { flexGrow: 1, gap: SPACE.md, paddingVertical: SPACE.lg },
     page: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xl },
     art: { flexGrow: 1, minHeight: 64, maxHeight: 200, marginBottom: SPACE.md },
-    text: { maxWidth: 272, alignSelf: 'center' },
+    text: { width: '100%', alignSelf: 'center' },
     dots: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
     dot: { width: 8, height: 8, borderRadius: RADIUS.round },
     currentDot: { width: 24 },

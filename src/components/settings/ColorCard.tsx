@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -25,22 +25,17 @@ export const ColorCard = memo(({ onDraft }: { onDraft: (draft: Draft) => void })
 
     return (
         <Card>
-            <AppText variant="row">Colour</AppText>
-            <Swatches chosen={color} onChange={save} />
-            <HexField
-                color={color}
-                onChange={save}
-                trailing={
-                    <Button
-                        compact
-                        variant="quiet"
-                        label="Picker"
-                        icon={picking ? 'chevron-up' : 'chevron-down'}
-                        aria-expanded={picking}
-                        onPress={() => setPicking(!picking)}
-                    />
-                }
-            />
+            <View style={styles.heading}>
+                <AppText variant="row">Colour</AppText>
+                <Button
+                    compact
+                    variant="quiet"
+                    label="Picker"
+                    icon={picking ? 'chevron-up' : 'chevron-down'}
+                    aria-expanded={picking}
+                    onPress={() => setPicking(!picking)}
+                />
+            </View>
             {picking && (
                 <ColorPicker
                     boundedThumb
@@ -56,12 +51,22 @@ export const ColorCard = memo(({ onDraft }: { onDraft: (draft: Draft) => void })
                     <HueSlider accessibilityLabel="Hue" style={styles.hues} />
                 </ColorPicker>
             )}
+            <Swatches chosen={color} onChange={save} />
+            <HexField color={color} onChange={save} />
         </Card>
     );
 });
 ColorCard.displayName = 'ColorCard';
 
 const styles = StyleSheet.create({
+    heading: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        marginTop: -SPACE.md,
+        marginBottom: -SPACE.sm,
+        marginEnd: -SPACE.lg,
+    },
     picker: { gap: SPACE.md },
     shades: { height: 140, borderRadius: RADIUS.well },
     hues: { borderRadius: RADIUS.well },

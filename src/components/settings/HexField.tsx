@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { TextField } from '@/components/TextField';
 import { parseHexColor } from '@/utils/hexColor';
 
@@ -7,11 +7,10 @@ const NOT_A_COLOUR = 'Use 3 or 6 hex digits (0–9, A–F), like 2563EB.';
 interface HexFieldProps {
     color: string;
     onChange: (color: string) => void;
-    trailing: ReactNode;
 }
 
 /** Six digits apply as they are typed. Three wait for Done, since more may follow. */
-export function HexField({ color, onChange, trailing }: HexFieldProps) {
+export function HexField({ color, onChange }: HexFieldProps) {
     const [entry, setEntry] = useState({ color, text: color, refused: false });
     if (entry.color !== color) {
         const text = parseHexColor(entry.text) === color ? entry.text : color;
@@ -45,7 +44,6 @@ export function HexField({ color, onChange, trailing }: HexFieldProps) {
             onChangeText={handleType}
             onSubmitEditing={handleDone}
             onBlur={handleDone}
-            trailing={trailing}
         />
     );
 }

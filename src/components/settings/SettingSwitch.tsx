@@ -2,8 +2,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { usePreference, useRuntime } from '@/hooks/useRuntime';
 
 interface SettingSwitchProps {
-    setting:
-        'startOnBoot' | 'buttonVisible' | 'easyTouch' | 'edgeEnabled' | 'haptics' | 'shakeEnabled';
+    setting: 'startOnBoot' | 'buttonVisible' | 'easyTouch' | 'haptics' | 'shakeEnabled';
     label: string;
     description?: string;
 }

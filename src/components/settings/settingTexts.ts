@@ -19,9 +19,9 @@ export const SHAKE_TEXTS = {
 } satisfies Record<ShakeThreshold, object>;
 
 export const THEME_TEXTS = {
-    default: { label: 'Default', hint: 'Light, and clear in daylight' },
-    dark: { label: 'Dark', hint: 'Easy on the eyes at night' },
-    minimal: { label: 'Minimal', hint: 'Every control in less space' },
+    default: { label: 'Default', hint: 'Clear in daylight' },
+    dark: { label: 'Dark', hint: 'Gentle at night' },
+    minimal: { label: 'Minimal', hint: 'Just the controls' },
 } satisfies Record<PanelTheme, object>;
 
 export const TIMEOUT_TEXTS = {
