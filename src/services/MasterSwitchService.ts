@@ -1,6 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import type { MirroredFlags, ServiceAction } from '@/native/ForegroundService';
 import { setIfChanged, watch } from '@/store/changes';
+import { matchesFields } from '@/utils/matchesFields';
 import type { BrightnessService } from './BrightnessService';
 import type { ScheduleService } from './ScheduleService';
 import type { ServiceContext } from './ServiceContext';
@@ -94,7 +94,7 @@ export function createMasterSwitchService(
             buttonShown: enabled && buttonVisible && stores.access.getState().overlay,
             muted: stores.muteState.getState().muted,
         };
-        if (!shallow(flags, mirrored)) {
+        if (!mirrored || !matchesFields(mirrored, flags)) {
             mirrored = flags;
             service.mirror(flags);
         }

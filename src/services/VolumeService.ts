@@ -1,13 +1,13 @@
 import { BLUETOOTH_LEARN_MS } from '@/config/timings';
 import { setIfChanged, watch } from '@/store/changes';
-import type { AudioReading, Stream } from '@/types/audio';
+import type { Stream } from '@/types/audio';
 import type { Levels } from '@/types/levels';
 import type { ProfileWindow } from '@/types/windows';
 import { findProfile } from '@/utils/lookup';
 import type { ServiceContext } from './ServiceContext';
 import { createTimer } from './timer';
 import { describeLevels } from './volume/describeLevels';
-import type { Outcome, VolumeEvent, VolumeState, World } from './volume/model';
+import type { Turn, VolumeEvent, VolumeState, World } from './volume/model';
 import { step } from './volume/step';
 import { writeToPhone } from './volume/writeToPhone';
 
@@ -15,7 +15,7 @@ import { writeToPhone } from './volume/writeToPhone';
 const MOST_ROUNDS = 4;
 
 /** One event from start to finish, for the services that keep a record or watch for trouble. */
-export interface VolumeReport extends Pick<Outcome, 'asked' | 'outside' | 'landed'> {
+export interface VolumeReport extends Pick<Turn, 'asked' | 'outside' | 'landed'> {
     event: VolumeEvent;
     /** Set when this event's request was refused. */
     refusal: VolumeState['refusal'];
@@ -29,11 +29,8 @@ export function createVolumeService(context: ServiceContext, openWindows: () => 
     const queue: VolumeEvent[] = [];
     const listeners: ((report: VolumeReport) => void)[] = [];
     const learnTimer = createTimer(context, 'Bluetooth memory', () => check());
-    let unsaved: Omit<VolumeState, 'ledger' | 'mute' | 'devices'> = {
-        holds: {},
-        refusal: null,
-        lastWriteIgnored: false,
-    };
+    /** Carries the part of the state that is not saved. */
+    let lastTurn: Readonly<Turn> | undefined;
 
     function readWorld(): World {
         const settings = stores.settings.getState();
@@ -51,21 +48,26 @@ export function createVolumeService(context: ServiceContext, openWindows: () => 
     }
 
     const load = (): VolumeState => ({
-        ...unsaved,
         ledger: stores.ledger.getState(),
         mute: stores.muteState.getState(),
         devices: stores.btDevices.getState().items,
+        holds: lastTurn?.holds ?? {},
+        refusal: lastTurn?.refusal ?? null,
+        lastWriteIgnored: lastTurn?.lastWriteIgnored ?? false,
     });
 
-    function save({ ledger, mute, devices, ...rest }: VolumeState) {
-        unsaved = rest;
-        setIfChanged(stores.btDevices, { items: devices });
-        setIfChanged(stores.ledger, ledger);
-        setIfChanged(stores.muteState, mute);
+    function advance(state: VolumeState, event: VolumeEvent, world: World) {
+        const turn = step(state, event, audio.read(), world);
+        lastTurn = turn;
+        setIfChanged(stores.btDevices, { items: turn.devices });
+        setIfChanged(stores.ledger, turn.ledger);
+        setIfChanged(stores.muteState, turn.mute);
+        return turn;
     }
 
-    function publish(state: VolumeState, phone: AudioReading, world: World) {
-        const { visit, windowHands, pickedProfileId, unconfirmed } = state.ledger;
+    function publish(turn: Readonly<Turn>) {
+        const { world } = turn;
+        const { visit, windowHands, pickedProfileId, unconfirmed } = turn.ledger;
         const profileId = world.windows[0]?.profileId ?? pickedProfileId;
         setIfChanged(stores.settings, {
             activeProfileId: findProfile(world.profiles, profileId)?.id ?? null,
@@ -73,8 +75,7 @@ export function createVolumeService(context: ServiceContext, openWindows: () => 
                 (layer) => layer !== null && Object.keys(layer.hand).length > 0,
             ),
         });
-        const scene = { ...state, phone, world };
-        setIfChanged(stores.levels, describeLevels(scene, stores.levels.getState()));
+        setIfChanged(stores.levels, describeLevels(turn, stores.levels.getState()));
 
         const waiting = Object.values(unconfirmed).filter((since) => since !== undefined);
         learnTimer.set(
@@ -84,26 +85,16 @@ export function createVolumeService(context: ServiceContext, openWindows: () => 
 
     const run = guarded('volume', (event: VolumeEvent) => {
         const before = stores.levels.getState();
-        const earlierRefusal = unsaved.refusal;
-        const world = readWorld();
-        let phone = audio.read();
-        let outcome = step(load(), event, phone, world);
-        const { asked, outside, landed } = outcome;
-        save(outcome.state);
-        for (let round = 0; round < MOST_ROUNDS && outcome.writes.length > 0; round++) {
-            const results = outcome.writes.map((write) => writeToPhone(audio, write));
-            phone = audio.read();
-            outcome = step(
-                outcome.state,
-                { type: 'written', planned: outcome, results },
-                phone,
-                world,
-            );
-            landed.push(...outcome.landed);
-            save(outcome.state);
+        const state = load();
+        let turn = advance(state, event, readWorld());
+        const { asked, outside, landed } = turn;
+        for (let round = 0; round < MOST_ROUNDS && turn.writes.length > 0; round++) {
+            const results = turn.writes.map((write) => writeToPhone(audio, write));
+            turn = advance(turn, { type: 'written', planned: turn, results }, turn.world);
+            landed.push(...turn.landed);
         }
-        publish(outcome.state, phone, world);
-        const refusal = unsaved.refusal === earlierRefusal ? null : unsaved.refusal;
+        publish(turn);
+        const refusal = turn.refusal === state.refusal ? null : turn.refusal;
         listeners.forEach((tell) => tell({ event, asked, outside, landed, refusal, before }));
     });
 

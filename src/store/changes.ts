@@ -1,13 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { matchesFields } from '@/utils/matchesFields';
 
 /** Like `setState`, but tells nobody when every field already has that value. */
 export function setIfChanged<State>(store: StoreApi<State>, patch: Partial<State>) {
-    const state = store.getState();
-    for (const key in patch) {
-        if (patch[key] !== state[key]) {
-            store.setState(patch);
-            return;
-        }
+    if (!matchesFields(store.getState(), patch)) {
+        store.setState(patch);
     }
 }
 

@@ -1,6 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import type { Stream } from '@/types/audio';
 import { SILENT, type Levels, type Obstacle, type StreamLevel } from '@/types/levels';
+import { matchesFields } from '@/utils/matchesFields';
 import { pctFor } from '@/utils/steps';
 import { mapStreams } from '@/utils/streams';
 import type { Scene } from './model';
@@ -8,7 +8,8 @@ import { waitsForDnd } from './planWrites';
 import { leaderOf } from './slots';
 import { targetOf } from './targets';
 
-const keepIfEqual = <Value>(before: Value, next: Value) => (shallow(before, next) ? before : next);
+const keepIfEqual = <Value>(before: Value, next: Value) =>
+    before && next && matchesFields<Value>(before, next) ? before : next;
 
 function obstacleOf(scene: Scene, stream: Stream, offTarget: boolean): Obstacle | null {
     if (scene.refusal?.stream === stream) {
@@ -37,11 +38,16 @@ function describeStream(scene: Scene, shown: Stream, before: StreamLevel): Strea
 
 /** What the screens show. Unchanged parts keep their identity, so only a changed row renders. */
 export function describeLevels(scene: Scene, before: Levels): Levels {
-    const { steps, ...phone } = scene.phone;
+    const { output, ringerMode, dnd, inCall, playing, fixedVolume } = scene.phone;
     const ring = targetOf(scene, 'ring');
     const streams = mapStreams((stream) => describeStream(scene, stream, before.streams[stream]));
     return {
-        ...phone,
+        output,
+        ringerMode,
+        dnd,
+        inCall,
+        playing,
+        fixedVolume,
         streams: keepIfEqual(before.streams, streams),
         silentFallback: ring.pct === SILENT && ring.steps !== SILENT,
         lastWriteIgnored: scene.lastWriteIgnored,

@@ -60,7 +60,7 @@ export interface Write extends Request {
 
 export interface Written {
     type: 'written';
-    planned: Outcome;
+    planned: Readonly<Turn>;
     results: WriteResult[];
 }
 
@@ -80,8 +80,18 @@ export interface OutsideChange {
     to: number;
 }
 
-export interface Outcome {
-    state: VolumeState;
+/** What working out a target needs. */
+export interface Scene extends VolumeState {
+    phone: AudioReading;
+    world: World;
+}
+
+/**
+ * The step's working copy, and then its outcome: the new state and the writes to make. The step's
+ * parts assign to the fields of the turn and of `ledger`, and never change what those fields point
+ * to, so the state handed in stays as it was.
+ */
+export interface Turn extends Scene {
     writes: Write[];
     /** The last step's writes that the phone took. */
     landed: Write[];
@@ -92,23 +102,20 @@ export interface Outcome {
     asked: (Request & { before: VolumeState }) | null;
 }
 
-/**
- * The step's working copy. Its parts assign to the fields of the turn and of `ledger`, and never
- * change what those fields point to, so the state handed in stays as it was.
- */
-export interface Turn extends VolumeState, Omit<Outcome, 'state' | 'writes'> {
-    phone: AudioReading;
-    world: World;
-}
-
-export const stateOf = (source: VolumeState): VolumeState => ({
-    ledger: { ...source.ledger },
-    mute: source.mute,
-    devices: source.devices,
-    holds: source.holds,
-    refusal: source.refusal,
-    lastWriteIgnored: source.lastWriteIgnored,
+export const beginTurn = (state: VolumeState, phone: AudioReading, world: World): Turn => ({
+    ledger: { ...state.ledger },
+    mute: state.mute,
+    devices: state.devices,
+    holds: state.holds,
+    refusal: state.refusal,
+    lastWriteIgnored: state.lastWriteIgnored,
+    phone,
+    world,
+    writes: [],
+    landed: [],
+    outside: [],
+    manual: false,
+    asked: null,
 });
 
-/** What working out a target needs. */
-export type Scene = VolumeState & Pick<Turn, 'phone' | 'world'>;
+export const stateOf = (turn: Turn): VolumeState => beginTurn(turn, turn.phone, turn.world);

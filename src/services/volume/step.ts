@@ -3,14 +3,7 @@ import { toPct } from '@/utils/steps';
 import { ask, obey } from './commands';
 import { endClosedWindows, moveToApp } from './endings';
 import { setByHand } from './handLevels';
-import {
-    stateOf,
-    type Outcome,
-    type Turn,
-    type VolumeEvent,
-    type VolumeState,
-    type World,
-} from './model';
+import { beginTurn, type Turn, type VolumeEvent, type VolumeState, type World } from './model';
 import { absorbReading } from './outsideChanges';
 import { planWrites } from './planWrites';
 import { readBack } from './readBack';
@@ -80,16 +73,8 @@ export function step(
     event: VolumeEvent,
     phone: AudioReading,
     world: World,
-): Outcome {
-    const turn: Turn = {
-        ...stateOf(state),
-        phone,
-        world,
-        landed: [],
-        outside: [],
-        manual: false,
-        asked: null,
-    };
+): Readonly<Turn> {
+    const turn = beginTurn(state, phone, world);
     followSurroundings(turn);
     if (event.type === 'written') {
         readBack(turn, event);
@@ -100,8 +85,6 @@ export function step(
     }
     absorbReading(turn);
     handle(turn, event, state);
-    const writes = planWrites(turn);
-
-    const { landed, outside, manual, asked } = turn;
-    return { state: stateOf(turn), writes, landed, outside, manual, asked };
+    turn.writes = planWrites(turn);
+    return turn;
 }
