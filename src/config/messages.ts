@@ -20,6 +20,7 @@ export const OBSTACLE_TEXTS: Record<Obstacle, string> = {
 };
 
 export const SILENT_FALLBACK_TEXT = 'Silent needs Do Not Disturb access. Using vibrate instead.';
+export const SAVE_FAILED_TEXT = 'This change could not be saved. The phone may be full.';
 export const BOOST_UNSUPPORTED_TEXT = 'Boost not supported on this device.';
 
 export const lockOfferText = (stream: Stream) =>

@@ -57,8 +57,8 @@ export function createHistoryService({ device, stores }: ServiceContext, volume:
                 });
             }
         }
-        const added = [...changes.values()];
-        if (added.length > 0 && !added.some(repeatsLatest)) {
+        const added = [...changes.values()].filter((change) => !repeatsLatest(change));
+        if (added.length > 0) {
             stores.history.setState({ items: [...added, ...all()].slice(0, HISTORY_LENGTH) });
         }
     }

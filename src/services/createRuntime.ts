@@ -1,3 +1,4 @@
+import { SAVE_FAILED_TEXT } from '@/config/messages';
 import type { Device } from '@/native/Device';
 import { setIfChanged } from '@/store/changes';
 import { createStores } from '@/store/createStores';
@@ -40,6 +41,11 @@ export function createRuntime(device: Device) {
     }
 
     const notices = createNoticeService(context);
+    stores.saveFailure.subscribe(({ error }) => {
+        void crashes.report(error, 'storage');
+        notices.show({ icon: 'alert-triangle', text: SAVE_FAILED_TEXT });
+    });
+
     const schedule = createScheduleService(context);
     const volume = createVolumeService(context, schedule.openWindows);
     const history = createHistoryService(context, volume);

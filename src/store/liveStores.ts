@@ -56,6 +56,7 @@ export const createLiveStores = (device: Device) => ({
     service: createStore(() => ({ running: false })),
     panel: createStore(() => ({ open: false })),
     notice: createStore<{ current: Notice | null }>(() => ({ current: null })),
+    saveFailure: createStore<{ error: unknown }>(() => ({ error: null })),
     /** A stream that a stuck key seems to drive, until the user answers. */
     lockOffer: createStore<{ stream: Stream | null }>(() => ({ stream: null })),
 });

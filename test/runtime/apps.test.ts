@@ -57,15 +57,3 @@ test('rules rest while the service is off', () => {
     user.pressTile();
     expect(user.steps().media).toBe(14);
 });
-
-test('a restart never raises playing media, and the level is not lost either', () => {
-    const user = setUp();
-    user.set('media', 80);
-    user.open(QUIET);
-    user.setPlaying(true);
-    user.killAtWrite(1, 'before');
-    user.open(HOME);
-    expect(user.shown('media')).toMatchObject({ steps: 2, obstacle: 'playing' });
-    user.setPlaying(false);
-    expect(user.steps().media).toBe(12);
-});

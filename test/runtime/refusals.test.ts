@@ -1,4 +1,4 @@
-import { OBSTACLE_TEXTS } from '@/config/messages';
+import { OBSTACLE_TEXTS, SAVE_FAILED_TEXT } from '@/config/messages';
 import { HOME, LOUD, setUp, WORK } from './harness';
 
 describe('under Do Not Disturb', () => {
@@ -107,4 +107,13 @@ test('an error in a handler is reported, and the next event still works', () => 
     user.pressWidget('up', 2);
     expect(user.read().crashes).toEqual([expect.stringContaining('audio server died')]);
     expect(user.steps().media).toBe(6);
+});
+
+test('a phone too full to save still changes the volume, and says so', () => {
+    const user = setUp();
+    jest.spyOn(user.app().device.storage, 'set').mockImplementation(() => {
+        throw new Error('no space');
+    });
+    user.set('media', 60);
+    expect([user.steps().media, user.notice()]).toEqual([9, SAVE_FAILED_TEXT]);
 });

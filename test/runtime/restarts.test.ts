@@ -1,0 +1,30 @@
+import { HOME, QUIET, setUp } from './harness';
+
+test('a restart never raises playing media, and the level is not lost either', () => {
+    const user = setUp();
+    user.set('media', 80);
+    user.open(QUIET);
+    user.setPlaying(true);
+    user.killAtWrite(1, 'before');
+    user.open(HOME);
+    expect(user.shown('media')).toMatchObject({ steps: 2, obstacle: 'playing' });
+    user.setPlaying(false);
+    expect(user.steps().media).toBe(12);
+});
+
+describe.each(['before', 'after'])('a kill just %s the write', (when) => {
+    test('does not lose a ring change made under Do Not Disturb', () => {
+        const user = setUp();
+        user.setDnd(true);
+        user.killAtWrite(1, when);
+        user.set('ring', 30);
+        expect(user.steps().ring).toBe(2);
+    });
+
+    test('does not lose the notification change that shows the link to ring', () => {
+        const user = setUp({}, { linkedRing: true });
+        user.killAtWrite(1, when);
+        user.set('notification', 30);
+        expect(user.steps()).toMatchObject({ ring: 2, notification: 2 });
+    });
+});
