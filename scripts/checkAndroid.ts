@@ -5,6 +5,7 @@ import { checkClasses, checkResources } from './android/references';
 import { buildRelease, checkRelease, megabytes } from './android/release';
 import { checkSharedStrings } from './android/sharedStrings';
 import { checkTargetSdk } from './android/targetSdk';
+import { checkTheme } from './android/theme';
 
 function report(subject: string, problems: string[]) {
     console.log(`${problems.length > 0 ? 'FAIL' : 'ok  '} ${subject}`);
@@ -20,6 +21,7 @@ report(`${specs.length} Kotlin modules against codegen`, checkModules(files, spe
 report('classes', checkClasses(files));
 report('resources', checkResources(files));
 report('strings shared with TypeScript', checkSharedStrings(files));
+report('slider height and fonts', checkTheme(files));
 report('targetSdk', checkTargetSdk(files));
 
 const release = buildRelease();

@@ -5,13 +5,14 @@ import { checkClasses, checkResources } from '../../scripts/android/references';
 import { BYTECODE_LIMIT_BYTES, checkRelease } from '../../scripts/android/release';
 import { checkSharedStrings } from '../../scripts/android/sharedStrings';
 import { checkTargetSdk } from '../../scripts/android/targetSdk';
+import { checkTheme } from '../../scripts/android/theme';
 
 const project = readProject();
 const specs = generateSpecs();
 
 const problemsIn = (files) => [
     ...checkModules(files, specs),
-    ...[checkClasses, checkResources, checkSharedStrings, checkTargetSdk].flatMap((check) => check(files)),
+    ...[checkClasses, checkResources, checkSharedStrings, checkTargetSdk, checkTheme].flatMap((check) => check(files)),
 ];
 
 const MANIFEST = 'main/AndroidManifest.xml';
@@ -38,6 +39,8 @@ test.each([
     ['VolumeWidget.kt', 'R.id.widget_up', 'R.id.up', 'id/up does not exist'],
     ['values/colors.xml', /.*"ink".*/, '', 'color/ink does not exist'],
     ['layout/volume_widget.xml', 'ic_minus', 'ic_plus', 'drawable/ic_minus is never used'],
+    ['values/styles.xml', /.*"seekBarStyle".*/, '', 'touch target is not 48 dp'],
+    ['values/styles.xml', 'minHeight">48dp', 'minHeight">18dp', 'touch target is not 48 dp'],
     ['android/build.gradle', 'targetSdkVersion = 36', 'targetSdkVersion = 37', 'must stay 36'],
     ['app/build.gradle', 'rootProject.ext.targetSdkVersion', '37', 'must stay 36'],
     ['app/build.gradle', 'Id = "com.thumbwheel"', 'Id = "com.wheel"', 'package "com.wheel"'],

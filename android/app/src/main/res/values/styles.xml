@@ -5,6 +5,12 @@
         <item name="android:windowBackground">@color/page</item>
         <item name="android:editTextBackground">@android:color/transparent</item>
         <item name="editTextBackground">@android:color/transparent</item>
+        <item name="seekBarStyle">@style/Slider</item>
+    </style>
+
+    <!-- The slider library gives its style to a wrapper. The view that takes touches is sized here. -->
+    <style name="Slider" parent="Widget.AppCompat.SeekBar">
+        <item name="android:minHeight">48dp</item>
     </style>
 
     <style name="SplashTheme" parent="Theme.SplashScreen">
