@@ -1,9 +1,10 @@
+import { ToastAndroid } from 'react-native';
 import { createService } from '@/native/android/service';
 import { createNativeModules, settle } from './nativeModules';
 
 function setUp() {
     const { Control, Shortcuts, WallClock } = createNativeModules();
-    return { service: createService(Control, Shortcuts, WallClock), Control, WallClock };
+    return { service: createService(Control, Shortcuts, WallClock), Control, Shortcuts, WallClock };
 }
 
 test('actions wait, in order, for a listener that has finished subscribing', async () => {
@@ -44,3 +45,15 @@ test.each(['enabled', 'startAtBoot', 'buttonShown', 'muted'].map((flag, place) =
         expect(Control.mirror.mock.lastCall.indexOf(true)).toBe(place);
     },
 );
+
+test.each([
+    [true, 1],
+    [false, 0],
+])('offering a tile that is there already (%s) shows %i toasts', async (alreadyThere, toasts) => {
+    const { service, Shortcuts } = setUp();
+    const show = jest.spyOn(ToastAndroid, 'show').mockReset();
+    Shortcuts.offerTile.mockResolvedValue(alreadyThere);
+    service.offer('tile');
+    await settle();
+    expect(show).toHaveBeenCalledTimes(toasts);
+});

@@ -4,7 +4,7 @@ import type { Spec as WallClock } from '@/native/specs/NativeWallClock';
 import { changesOf } from './feed';
 
 /** Leaves out the timer library's `start()`, which would hold a wake lock. */
-export function createClock(native: WallClock): Clock {
+export function createClock(native: WallClock, mayBeExact: () => boolean): Clock {
     return {
         now: () => Date.now(),
         // Asked of Android, since the engine may go on using the zone that it started in.
@@ -18,7 +18,7 @@ export function createClock(native: WallClock): Clock {
             const id = BackgroundTimer.setInterval(run, ms);
             return () => BackgroundTimer.clearInterval(id);
         },
-        setAlarm: (instant) => (instant === null ? native.cancelAlarm() : native.setAlarm(instant)),
+        setAlarm: (instant) => (instant === null ? native.cancelAlarm() : native.setAlarm(instant, mayBeExact())),
         onChange: changesOf(native).subscribe,
     };
 }

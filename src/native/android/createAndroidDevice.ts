@@ -60,7 +60,7 @@ export function createAndroidDevice(): Device {
     const info = readPhoneInfo();
     const { apiLevel } = info;
     const storage = createMMKV();
-    const clock = createClock(WallClock);
+    const clock = createClock(WallClock, () => Grants.isGranted('exactAlarm'));
     const permissions = createPermissions(Grants, DIALOGS, apiLevel);
     const { route, bluetooth } = createOutputs(Outputs, {
         isGranted: () => Grants.isGranted('bluetooth'),

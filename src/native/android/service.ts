@@ -1,3 +1,4 @@
+import { ToastAndroid } from 'react-native';
 import {
     type ForegroundService,
     SERVICE_ACTIONS,
@@ -32,6 +33,14 @@ export function createService(
         }
     }
 
+    async function offerTile() {
+        const alreadyThere = await shortcuts.offerTile();
+        // Android shows no dialog then, so the tap would seem to do nothing.
+        if (alreadyThere) {
+            ToastAndroid.show('The tile is already in Quick Settings.', ToastAndroid.SHORT);
+        }
+    }
+
     changesOf(native).subscribe(deliverWaiting);
 
     return {
@@ -49,6 +58,6 @@ export function createService(
         canOffer: (shortcut) =>
             shortcut === 'tile' ? shortcuts.canOfferTile() : shortcuts.canOfferWidget(),
         offer: (shortcut) =>
-            shortcut === 'tile' ? shortcuts.offerTile() : shortcuts.offerWidget(),
+            shortcut === 'tile' ? offerTile() : shortcuts.offerWidget(),
     };
 }

@@ -2,7 +2,8 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
 export interface Spec extends TurboModule {
     canOfferTile(): boolean;
-    offerTile(): void;
+    /** True when the tile was there already. */
+    offerTile(): Promise<boolean>;
     canOfferWidget(): boolean;
     offerWidget(): void;
 }

@@ -4,7 +4,8 @@ export interface Spec extends TurboModule {
     utcOffset(instant: number): number;
     is24Hour(): boolean;
     bootCount(): number;
-    setAlarm(instant: number): void;
+    /** An exact one needs the permission. The other kind may ring late. */
+    setAlarm(instant: number, exact: boolean): void;
     cancelAlarm(): void;
     /** Lets the phone sleep again after an alarm. */
     releaseWakeLock(): void;

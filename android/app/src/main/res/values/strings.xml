@@ -8,7 +8,6 @@
     <string name="channel_dimmer">Screen dimmer</string>
 
     <string name="tile_label">Volume button</string>
-    <string name="tile_already_added">The tile is already in Quick Settings.</string>
 
     <string name="widget_label">Media volume</string>
     <string name="widget_description">Turn media down, mute it or turn it up.</string>
