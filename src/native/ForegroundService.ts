@@ -34,8 +34,8 @@ export interface ForegroundService {
     isRunning(): boolean;
     mirror(flags: MirroredFlags): void;
     /**
-     * Actions wait in order until there is a listener. All but a notification's own start the
-     * service first, so that Android accepts the volume writes they lead to.
+     * Actions wait in order until there is a listener. Each starts the service first, so that
+     * Android accepts the volume writes it leads to.
      */
     onAction: Subscribe<ServiceAction>;
     /** Whether Android can be asked to add it; users can always add it themselves. */

@@ -35,6 +35,15 @@ describe('a lock', () => {
         expect([user.steps().media, user.writes.length]).toEqual([10, 1]);
     });
 
+    test("accepts a refused level that lands once the user confirms the phone's warning", () => {
+        const user = locked();
+        user.routeTo('wired');
+        user.setSafeStep(10);
+        user.set('media', 80);
+        user.setSteps('media', 12);
+        expect(user.shown('media')).toMatchObject({ steps: 12, obstacle: null });
+    });
+
     test('still holds when the phone refuses the target', () => {
         const user = locked();
         user.routeTo('wired');

@@ -2,7 +2,7 @@ import { BLUETOOTH_ANNOUNCE_MS, BLUETOOTH_LEARN_MS } from '@/config/timings';
 import { STREAMS, type Stream } from '@/types/audio';
 import { isRecent } from '@/utils/isRecent';
 import { isBluetooth, isHeadphones } from '@/utils/outputs';
-import { toPct } from '@/utils/steps';
+import { toPct, toSteps } from '@/utils/steps';
 import { setByHand } from './handLevels';
 import type { OutsideChange, Turn } from './model';
 import { heardSteps, isLocked, isMasked, leaderOf, put, slotOf } from './slots';
@@ -59,6 +59,20 @@ function judge(turn: Turn, change: OutsideChange) {
     }
 }
 
+/** A write that read back as refused can still land, as when the user confirms Android's warning. */
+function acceptLateWrite(turn: Turn, stream: Stream, steps: number): boolean {
+    const { refusal } = turn;
+    const requested =
+        refusal?.stream === stream && toSteps(refusal.pct, turn.phone.steps[stream]) === steps;
+    if (requested) {
+        setByHand(turn, stream, refusal.pct);
+    } else if (turn.holds[stream]?.wanted !== steps) {
+        return false;
+    }
+    turn.lastWriteIgnored = false;
+    return true;
+}
+
 function compare(turn: Turn, stream: Stream) {
     const { ledger, phone } = turn;
     const slot = slotOf(stream, phone.output);
@@ -75,7 +89,12 @@ function compare(turn: Turn, stream: Stream) {
         if (stream === 'media') {
             meetDevice(turn);
         }
-    } else if (seen !== undefined && steps !== seen && !isEcho) {
+    } else if (
+        seen !== undefined &&
+        steps !== seen &&
+        !isEcho &&
+        !acceptLateWrite(turn, stream, steps)
+    ) {
         judge(turn, { stream, from: seen, to: steps });
     }
 }
