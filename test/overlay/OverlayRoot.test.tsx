@@ -48,9 +48,8 @@ test('a drag renders only its own row', () => {
     act(() => phone.touchOverlay(false));
 
     expect(phone.writes.map(({ steps }) => steps)).toEqual([6, 9, 12]);
-    const rendered = (spy, prop) => [...new Set(spy.mock.calls.map(([props]) => props[prop]))];
-    expect(rendered(rows, 'title')).toEqual(['Media']);
-    expect(rendered(controls, 'aria-label')).toEqual(['Mute media']);
+    expect(new Set(rows.mock.calls.map(([{ title }]) => title))).toEqual(new Set(['Media']));
+    expect(controls).not.toHaveBeenCalled();
 });
 
 test('the closed panel does not render for events, and opens up to date', () => {

@@ -17,8 +17,8 @@ interface DurationChoiceProps {
 export function DurationChoice({ profileName, onAnswer }: DurationChoiceProps) {
     const question = `Use ${profileName} for`;
     return (
-        <View role="group" aria-label={question}>
-            <AppText variant="chip" aria-live="polite" numberOfLines={1} style={styles.question}>
+        <View role="group" aria-label={question} aria-live="polite" collapsable={false}>
+            <AppText variant="chip" numberOfLines={1} style={styles.question}>
                 {question}
             </AppText>
             <View style={styles.answers}>

@@ -13,7 +13,7 @@ import { ProfileChips, type TimedRequest } from './ProfileChips';
 /** Media keys and profiles. "For how long?" takes the keys' place, clear of the thumb that asked. */
 export function QuickActions() {
     const { profiles, stores } = useRuntime();
-    // The Minimal theme has no header, so that one's parts come here.
+    // The Minimal theme has no header, so who is in charge and Close come here.
     const minimal = useIsMinimal();
     const [request, setRequest] = useState<TimedRequest | null>(null);
     useEffect(() => stores.panel.subscribe(() => setRequest(null)), [stores]);

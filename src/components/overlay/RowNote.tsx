@@ -23,7 +23,7 @@ function Grant({ access }: { access: Access }) {
 export function RowNote({ text, mendedBy }: { text: string; mendedBy?: Access }) {
     return (
         <View style={styles.row}>
-            <View role="status" aria-live="polite" style={styles.text}>
+            <View role="status" aria-live="polite" collapsable={false} style={styles.text}>
                 <Note text={text} tone="caution" />
             </View>
             {mendedBy && <Grant access={mendedBy} />}
