@@ -165,6 +165,8 @@ export const WHEN_OBEYED = {
     'an automatic change has a cause on record': ([kind], before, after, user) =>
         !AUTOMATIC.includes(kind) ||
         before.output !== after.output ||
+        // A level that was held back may be the user's own.
+        before.levels.streams.media.obstacle !== null ||
         before.dnd !== after.dnd ||
         before.steps.media === after.steps.media ||
         user
