@@ -10,7 +10,14 @@ interface CardProps extends ViewProps {
 export function Card({ flush = false, style, ...rest }: CardProps) {
     const { card, hairline } = usePalette();
     const colors = { backgroundColor: card, borderColor: hairline };
-    return <View {...rest} style={[styles.card, !flush && styles.padded, colors, style]} />;
+    // Flattened by Android, it would lose the children that a live region speaks for.
+    return (
+        <View
+            collapsable={false}
+            {...rest}
+            style={[styles.card, !flush && styles.padded, colors, style]}
+        />
+    );
 }
 
 /** A line between the rows of a flush card. */

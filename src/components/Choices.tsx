@@ -2,7 +2,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SPACE } from '@/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { selectionColors } from './selectionColors';
 import { Touchable } from './Touchable';
 
@@ -11,7 +10,6 @@ const TILE_MIN_WIDTH = 72;
 export interface Choice<Value> {
     value: Value;
     label: string;
-    icon?: IconName;
     hint?: string;
 }
 
@@ -41,7 +39,6 @@ export function Choices<Value>({ label, options, value, onChange }: ChoicesProps
                         onPress={() => onChange(option.value)}
                         style={[styles.tile, { flexBasis }, selectionColors(palette, chosen)]}
                     >
-                        {option.icon && <Icon name={option.icon} tone={tone} />}
                         <AppText variant="label" tone={tone} centered>
                             {option.label}
                         </AppText>

@@ -13,7 +13,9 @@ interface NoteProps {
 }
 
 export function Note({ text, tone = 'muted', icon = ICONS[tone] }: NoteProps) {
-    const announced = tone === 'danger' && ({ role: 'alert', 'aria-live': 'polite' } as const);
+    const announced =
+        tone === 'danger' &&
+        ({ role: 'alert', 'aria-live': 'polite', collapsable: false } as const);
     return (
         <View {...announced} style={styles.note}>
             <View style={styles.icon}>

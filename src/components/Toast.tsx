@@ -13,6 +13,7 @@ export function Toast({ notice: { icon, text, action } }: { notice: Notice }) {
         <View
             role="status"
             aria-live="polite"
+            collapsable={false}
             style={[styles.toast, { backgroundColor: accent, borderColor: outline }]}
         >
             <Icon name={icon} tone="onAccent" />

@@ -43,7 +43,7 @@ export default function EdgeSwipeScreen() {
             <SettingChoices
                 setting="edgeSide"
                 label="Edge"
-                description="Slide up or down it to change media volume."
+                description="Swipe along it to change media volume."
             />
             <SettingSlider
                 setting="edgeWidthDp"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { Card, Divider } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { STREAM_NAMES } from '@/config/messages';
@@ -16,29 +17,29 @@ function useGuardSummary() {
 
 export function ToolList() {
     const navigation = useNavigation();
-    const guardSummary = useGuardSummary();
+    const tools = [
+        { route: 'Guard', icon: 'shield', title: 'Volume guard', description: useGuardSummary() },
+        {
+            route: 'History',
+            icon: 'clock',
+            title: 'Recent changes',
+            description: 'See what moved a level, and why',
+        },
+        {
+            route: 'Checkup',
+            icon: 'check-circle',
+            title: 'Check-up',
+            description: 'Find out what is not working',
+        },
+    ] as const;
     return (
         <Card flush>
-            <ListRow
-                icon="shield"
-                title="Volume guard"
-                description={guardSummary}
-                onPress={() => navigation.navigate('Guard')}
-            />
-            <Divider />
-            <ListRow
-                icon="clock"
-                title="Recent changes"
-                description="See what moved a level, and why"
-                onPress={() => navigation.navigate('History')}
-            />
-            <Divider />
-            <ListRow
-                icon="check-circle"
-                title="Check-up"
-                description="Find out what is not working"
-                onPress={() => navigation.navigate('Checkup')}
-            />
+            {tools.map(({ route, ...row }, index) => (
+                <Fragment key={route}>
+                    {index > 0 && <Divider />}
+                    <ListRow {...row} onPress={() => navigation.navigate(route)} />
+                </Fragment>
+            ))}
         </Card>
     );
 }

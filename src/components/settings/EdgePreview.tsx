@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { useOverlayState } from '@/hooks/overlay/useOverlayState';
@@ -14,6 +14,8 @@ import { EDGE_SIDE_TEXTS, formatDp } from './settingTexts';
 // In the drawn screen's own dp, of which about seven make one here.
 const BEZEL = 28;
 const LINE = 12;
+
+const FULL_CAPTION_MAX_SCALE = 1.3;
 
 function PhoneMap({ settings }: { settings: Settings }) {
     const { page, outline, accent } = usePalette();
@@ -74,6 +76,7 @@ function StripSample({ settings: { edgeWidthDp, edgeSensitivity } }: { settings:
 export function EdgePreview({ draft }: { draft: Draft }) {
     const settings = { ...useSelect('settings', (saved) => saved), ...draft };
     const { edgeSide, edgeWidthDp, edgeHeightPct } = settings;
+    const largeText = useWindowDimensions().fontScale > FULL_CAPTION_MAX_SCALE;
     return (
         <PreviewStage
             label={`${EDGE_SIDE_TEXTS[edgeSide].summary}, ${formatDp(edgeWidthDp)} wide, ${edgeHeightPct}% high`}
@@ -88,10 +91,10 @@ export function EdgePreview({ draft }: { draft: Draft }) {
                 <AppText
                     variant="caption"
                     tone="muted"
-                    maxFontSizeMultiplier={1.3}
+
                     style={styles.caption}
                 >
-                    Actual size. Each block is one step.
+                    {largeText ? 'Actual size' : 'Actual size. Each block is one step.'}
                 </AppText>
             </View>
         </PreviewStage>

@@ -9,34 +9,38 @@ interface HexFieldProps {
     onChange: (color: string) => void;
 }
 
-/** Six digits apply as they are typed. Three wait for Done, since more may follow. */
+interface Entry {
+    text: string;
+    /** The colour from before the typing began. */
+    before: string;
+    refused: boolean;
+}
+
+const colorOf = ({ text, before }: Entry) => parseHexColor(text) ?? before;
+
+/** A colour applies as it is typed. While the text is not one, the colour from before stands. */
 export function HexField({ color, onChange }: HexFieldProps) {
-    const [entry, setEntry] = useState({ color, text: color, refused: false });
-    if (entry.color !== color) {
-        const text = parseHexColor(entry.text) === color ? entry.text : color;
-        setEntry({ color, text, refused: false });
+    const [entry, setEntry] = useState<Entry | null>(null);
+    const chosenElsewhere = entry && colorOf(entry) !== color;
+    if (chosenElsewhere) {
+        setEntry(null);
     }
 
     const handleType = (text: string) => {
-        setEntry({ color, text, refused: false });
-        const parsed = parseHexColor(text);
-        if (parsed && text.replace(/\s/g, '').length >= 6) {
-            onChange(parsed);
-        }
+        const typed = { text, before: entry?.before ?? color, refused: false };
+        setEntry(typed);
+        onChange(colorOf(typed));
     };
     const handleDone = () => {
-        const parsed = entry.text.trim() ? parseHexColor(entry.text) : color;
-        setEntry({ color, text: parsed ?? entry.text, refused: !parsed });
-        if (parsed) {
-            onChange(parsed);
-        }
+        const refused = entry && entry.text.trim() !== '' && !parseHexColor(entry.text);
+        setEntry(refused ? { ...entry, refused } : null);
     };
 
     return (
         <TextField
             label="Hex colour"
-            value={entry.text}
-            error={entry.refused ? NOT_A_COLOUR : undefined}
+            value={entry?.text ?? color}
+            error={entry?.refused ? NOT_A_COLOUR : undefined}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
