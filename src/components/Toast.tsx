@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '@/hooks/useCramped';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SIZE, SPACE } from '@/theme';
 import type { Notice } from '@/types/notices';
@@ -9,14 +10,19 @@ import { Touchable } from './Touchable';
 /** A notice, inverted so that it stands out from whatever is below. Its parent places it. */
 export function Toast({ notice: { icon, text, action } }: { notice: Notice }) {
     const { accent, outline } = usePalette();
+    const cramped = useCramped();
     return (
         <View
             role="status"
             aria-live="polite"
             collapsable={false}
-            style={[styles.toast, { backgroundColor: accent, borderColor: outline }]}
+            style={[
+                styles.toast,
+                cramped && styles.stacked,
+                { backgroundColor: accent, borderColor: outline },
+            ]}
         >
-            <Icon name={icon} tone="onAccent" />
+            {!cramped && <Icon name={icon} tone="onAccent" />}
             <AppText variant="label" tone="onAccent" style={styles.text}>
                 {text}
             </AppText>
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.card,
         borderWidth: 1,
     },
+    stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
     text: { flexShrink: 1, flexGrow: 1, paddingVertical: SPACE.sm },
     action: { alignItems: 'center', justifyContent: 'center' },
     actionLabel: { textDecorationLine: 'underline' },

@@ -11,12 +11,10 @@ import { DOUBLE_TAP_MS, PANEL } from '@/config/overlay';
 import { usePanelPlace } from '@/hooks/overlay/usePanelPlace';
 import { usePanelRuntime } from '@/hooks/overlay/usePanelRuntime';
 import { RuntimeContext, usePreference, useSelect } from '@/hooks/useRuntime';
-import { DURATION_MS, PANEL_PALETTES } from '@/theme';
+import { DURATION_MS, PANEL_PALETTES, RADIUS } from '@/theme';
 import type { Frame } from '@/types/overlay';
 import { PanelCard } from './PanelCard';
 
-// Lighter than a dialog's, so that brightness can be judged against the app behind.
-const SCRIM_SHARE = 0.4;
 const ENTRANCE = { duration: DURATION_MS.quick, easing: Easing.out(Easing.cubic) };
 
 /** Lies where the button was for a moment, or a double tap would land on a slider's loud end. */
@@ -38,26 +36,25 @@ export function Panel() {
     const [contentHeight, setContentHeight] = useState(0);
     const { box, side, twoColumns, button } = usePanelPlace(contentHeight);
 
-    // The card is whole in the first frame. Only its last few dp and the scrim ease in.
+    // The card is whole in the first frame. Only its last few dp ease in.
     const entered = useSharedValue(0);
     useEffect(() => entered.set(open ? withTiming(1, ENTRANCE) : 0), [entered, open]);
     const offset = side === 'left' ? -PANEL.margin : PANEL.margin;
-    const fade = useAnimatedStyle(() => ({ opacity: entered.get() * SCRIM_SHARE }));
     const slide = useAnimatedStyle(() => ({
         transform: [{ translateX: (1 - entered.get()) * offset }],
     }));
-    const scrim = { backgroundColor: PANEL_PALETTES[theme].scrim };
+    // A shadow and no scrim, so that brightness can be judged by the app behind.
+    const shadow = { boxShadow: `0 8px 32px -4px ${PANEL_PALETTES[theme].scrim}` };
     const keys = { ...keyProps({ Escape: closePanel }), onKeyDownCapture: keepPanelOpen };
 
     return (
         <View collapsable={false} style={[styles.window, !open && styles.closed]}>
-            <Animated.View style={[StyleSheet.absoluteFill, scrim, fade]} />
             <Pressable aria-hidden tabIndex={-1} onPress={closePanel} style={styles.window} />
             <Animated.View
                 role="dialog"
                 aria-label="Volume panel"
                 {...keys}
-                style={[styles.floating, box, slide]}
+                style={[styles.floating, styles.card, shadow, box, slide]}
             >
                 <RuntimeContext value={runtime}>
                     <PanelCard
@@ -77,5 +74,6 @@ const styles = StyleSheet.create({
     window: { flex: 1 },
     // Android may reveal the window a frame before the rows have caught up.
     closed: { opacity: 0 },
+    card: { borderRadius: RADIUS.panel },
     floating: { position: 'absolute' },
 });

@@ -3,6 +3,7 @@ import { ACCESS_TEXTS } from '@/components/accessTexts';
 import { Button } from '@/components/Button';
 import { Note } from '@/components/Note';
 import { useAccessRequest } from '@/hooks/useAccessRequest';
+import { useCramped } from '@/hooks/useCramped';
 import { useRuntime } from '@/hooks/useRuntime';
 import { SPACE } from '@/theme';
 import type { Access } from '@/types/access';
@@ -21,9 +22,15 @@ function Grant({ access }: { access: Access }) {
 
 /** Why a row is not where it was put, and the access that would mend it. */
 export function RowNote({ text, mendedBy }: { text: string; mendedBy?: Access }) {
+    const cramped = useCramped();
     return (
         <View style={styles.row}>
-            <View role="status" aria-live="polite" collapsable={false} style={styles.text}>
+            <View
+                role="status"
+                aria-live="polite"
+                collapsable={false}
+                style={[styles.text, cramped && styles.wholeLine]}
+            >
                 <Note text={text} tone="caution" />
             </View>
             {mendedBy && <Grant access={mendedBy} />}
@@ -35,9 +42,12 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACE.sm,
+        justifyContent: 'flex-end',
+        flexWrap: 'wrap',
+        columnGap: SPACE.sm,
         paddingStart: SPACE.lg,
         paddingEnd: SPACE.xs,
     },
-    text: { flex: 1, paddingVertical: SPACE.xs },
+    text: { flexGrow: 1, flexBasis: 0, paddingVertical: SPACE.xs },
+    wholeLine: { flexBasis: '100%' },
 });
