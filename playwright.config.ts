@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
-const VITE_CONFIG = '--config dev/vite.config.mts';
+const VITE_FLAGS = '--config dev/vite.config.mts --logLevel error';
 
 const { CHROMIUM_PATH, CI, PATH = '', PORT } = process.env;
 const port = PORT ?? '4173';
@@ -39,7 +39,7 @@ export default defineConfig({
         screenshot: 'only-on-failure',
     },
     webServer: {
-        command: `npx vite build ${VITE_CONFIG} && npx vite preview ${VITE_CONFIG}`,
+        command: `npx vite build ${VITE_FLAGS} && npx vite preview ${VITE_FLAGS}`,
         env: { PORT: port },
         url: baseURL,
         reuseExistingServer: PORT !== undefined,

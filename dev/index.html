@@ -9,7 +9,11 @@
         <link rel="stylesheet" href="./page/styles/index.css" />
     </head>
     <body>
-        <div id="page"></div>
+        <div id="page">
+            <p class="starting">
+                Starting the phone. The first start compiles the libraries, which takes a while.
+            </p>
+        </div>
         <script type="module" src="./main.tsx"></script>
     </body>
 </html>

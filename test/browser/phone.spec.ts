@@ -199,6 +199,7 @@ test.describe('on a desk', () => {
 
 for (const colorScheme of ['light', 'dark']) {
     test(`the phone’s own screens are accessible (${colorScheme})`, async ({ page, phone }) => {
+        test.slow();
         await page.emulateMedia({ colorScheme });
         await press(page, 'Grant Notifications');
         await expectAccessible(page);

@@ -50,3 +50,9 @@ body {
     clip-path: inset(50%);
     white-space: nowrap;
 }
+
+.starting {
+    margin: 45vh 24px 0;
+    color: var(--muted);
+    text-align: center;
+}

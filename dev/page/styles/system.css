@@ -33,7 +33,6 @@
     grid-template-columns: repeat(3, 1fr);
     place-items: center;
     height: var(--inset-bottom);
-    color: var(--muted);
 }
 
 .unfold {
