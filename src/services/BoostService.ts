@@ -18,6 +18,8 @@ export function createBoostService({ device, stores, guarded }: ServiceContext) 
     const { audio, clock } = device;
     let lostAt: number | null = null;
     const livePct = () => stores.boost.getState().pct;
+    const onSpeaker = () => stores.levels.getState().output === SPEAKER;
+    const defaultPct = () => (onSpeaker() ? stores.settings.getState().boostPct : 0);
 
     function blocker(): LiveBoost['blockedBy'] {
         const { inCall, output } = stores.levels.getState();
@@ -52,24 +54,18 @@ export function createBoostService({ device, stores, guarded }: ServiceContext) 
         const { min, max } = RANGES.boostPct;
         const pct = serviceEnabled && !blockedBy ? clamp(Math.round(wanted), min, max) : 0;
         const changed = pct !== livePct();
-        stores.effects.setState({ boost: serviceEnabled ? { pct, output } : null });
+        const differs = serviceEnabled && pct !== defaultPct();
+        stores.effects.setState({ boost: differs ? { pct, output } : null });
         setIfChanged(stores.boost, { pct, blockedBy });
         if (changed) {
             attach(pct);
         }
     }
 
-    const onSpeaker = () => stores.levels.getState().output === SPEAKER;
-    const setDefault = () => set(onSpeaker() ? stores.settings.getState().boostPct : 0);
-
     /** The live boost stays while its output does. */
     function follow() {
         const { boost } = stores.effects.getState();
-        if (boost?.output === stores.levels.getState().output) {
-            set(boost.pct);
-        } else {
-            setDefault();
-        }
+        set(boost?.output === stores.levels.getState().output ? boost.pct : defaultPct());
     }
 
     function handleLost() {
@@ -84,7 +80,7 @@ export function createBoostService({ device, stores, guarded }: ServiceContext) 
     follow();
     watch(stores.settings, ['serviceEnabled', 'headphoneLimitPct'], follow);
     watch(stores.levels, ['output', 'inCall'], follow);
-    watch(stores.settings, ['boostPct'], () => onSpeaker() && setDefault());
+    watch(stores.settings, ['boostPct'], () => onSpeaker() && set(defaultPct()));
     // Some phones drop the effect between tracks without a word.
     watch(stores.levels, ['playing'], () => livePct() > 0 && attach(livePct()));
     audio.onBoostLost(guarded('boost', handleLost));

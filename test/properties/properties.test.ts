@@ -114,7 +114,11 @@ test('automatic events leave no residue', () =>
 test('one app to another ends as it does by way of the home screen', () =>
     holds(phones, events(...EVERYDAY), (setup, history) => {
         const [direct, byHome] = [startOn(setup), startOn(setup)];
-        [direct, byHome].forEach((user) => history.forEach((event) => perform(user, event)));
+        // An outside change that the ringer hides is found whenever the ringer next comes on.
+        const visible = history.filter(
+            ([kind, name]) => kind !== 'outside' || name !== 'notification',
+        );
+        [direct, byHome].forEach((user) => visible.forEach((event) => perform(user, event)));
         [direct, byHome].forEach((user) => user.advance(500));
         const next = direct.state('frontApp').packageName === LOUD ? QUIET : LOUD;
         direct.advance(300);

@@ -15,6 +15,13 @@ describe('boost', () => {
         expect(live(user)).toBe(0);
     });
 
+    test('a new default is heard at once, for one storage write', () => {
+        const user = setUp();
+        const { storageWrites } = user.read();
+        user.use((app) => app.changeSettings({ boostPct: 30 }));
+        expect(user.read()).toMatchObject({ boostPct: 30, storageWrites: storageWrites + 1 });
+    });
+
     test('the live one outlasts a kill but not a reboot', () => {
         const user = setUp({ settings: { boostPct: 40 } });
         boost(user, 10);

@@ -120,6 +120,8 @@ const SCENARIOS = [
     ['editing moves only what was edited', 'pick normal; set media 20%; edit normal ring 100% → m3, r7'],
     ['Silent without access', 'set ring 0% → r0; set ring 60% → r4; pick silent → r0, a5, notice', {}, { denied: ['dnd'] }],
     ['notification waits for the ringer', 'set ring 0%; set notification 30% → n0; set ring 60% → r4, n2'],
+    ['equal by chance is not linked', 'set ring 0%; keys notification 7; set ring 100%; set notification 30% → r7, n2'],
+    ['a 0 that Silent left is not Do Not Disturb', 'at Tue 22:00; to car → m0; call on; to buds → m5; reboot; to car; at Wed 6:00; to speaker → m5', { ...carByHand, ...during(NIGHT) }],
     ['linked sliders', 'set notification 30% → r2; open Ringing → r7; home → r2', {}, linked],
     ['linked, ring wins', 'edit library notification 100%; pick library → r1, n1', {}, linked],
     ['linked, to vibrate and back', 'mute notification → r0; unmute notification → r5', {}, linked],

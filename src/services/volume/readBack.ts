@@ -38,7 +38,7 @@ function takeBack(turn: Turn, { ledger, mute, devices, holds }: VolumeState) {
 
 /** Compares the writes just made with what the phone now reads. */
 export function readBack(turn: Turn, { planned, results }: Written) {
-    const { ledger, phone } = turn;
+    const { phone } = turn;
     const { asked } = planned;
     turn.manual = planned.manual;
 
@@ -51,7 +51,6 @@ export function readBack(turn: Turn, { planned, results }: Written) {
         if (leaderOf(turn, stream) !== stream) {
             // This write has just shown that the two are linked.
             if (asked?.stream === stream) {
-                ledger.beforeLowest = put(ledger.beforeLowest, 'ring', ledger.beforeLowest[stream]);
                 setByHand(turn, 'ring', asked.pct);
             }
             return;

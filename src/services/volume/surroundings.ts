@@ -15,6 +15,10 @@ import { autoAppliedDevice, chargeOf } from './targets';
 
 const SILENT_STARTS_DND_MS = 2000;
 
+/** The slot that last knew the present output's level. Bluetooth devices share one level. */
+const slotLastHeard = ({ ledger, phone: { output } }: Turn) =>
+    slotOf('media', isBluetooth(output) ? (ledger.lastBluetooth ?? output) : output);
+
 function followDnd(turn: Turn) {
     const { ledger, phone, world } = turn;
     const switched = phone.dnd === (ledger.dnd === 'off');
@@ -30,10 +34,12 @@ function followDnd(turn: Turn) {
             (stream) => (turn.holds[stream] ?? turn.refusal)?.obstacle === 'dnd',
         ).forEach((stream) => forgetObstacle(turn, stream));
     }
-    const slot = slotOf('media', phone.output);
+    const slot = slotLastHeard(turn);
+    // If the last output was audible, this Do Not Disturb lets media through.
+    const movedUnheard =
+        ledger.output !== phone.output && !ledger.seen[slotOf('media', ledger.output ?? SPEAKER)];
     const fellSilentWithIt =
-        (switched || ledger.output !== phone.output) &&
-        (ledger.sent[slot] ?? ledger.seen[slot]) !== 0;
+        (switched || movedUnheard) && (ledger.sent[slot] ?? ledger.seen[slot]) !== 0;
     ledger.mediaMutedByDnd =
         phone.dnd &&
         phone.steps.media.current === 0 &&
@@ -65,8 +71,8 @@ function arrive(turn: Turn) {
     }
     ledger.unconfirmed = {};
 
-    // A level that a rule or mute left behind is not the user's. Bluetooth devices share theirs.
-    const leftOn = isBluetooth(output) ? slotOf('media', ledger.lastBluetooth ?? output) : slot;
+    // A level that a rule or mute left behind is not the user's.
+    const leftOn = slotLastHeard(turn);
     const isOurs = [ledger.seen[leftOn], ledger.sent[leftOn]].includes(range.current);
     const masked = isMasked(turn, 'media');
     const own = ledger.own[slot];
@@ -92,11 +98,11 @@ function followCall(turn: Turn, rerouted: boolean) {
     }
     // Android keeps a call level for each route, so a different one here is nobody's change.
     if ((switched || rerouted) && turn.world.enabled) {
-        ledger.seen = put(ledger.seen, 'call', undefined);
+        ledger.seen = put(ledger.seen, 'call', range.current);
     }
     // Media follows a call to the earpiece, which has a level of its own too.
-    if (switched && phone.output === SPEAKER && turn.world.enabled) {
-        ledger.seen = put(ledger.seen, slotOf('media', SPEAKER), undefined);
+    if (switched && phone.output === SPEAKER && turn.world.enabled && !isMasked(turn, 'media')) {
+        ledger.seen = put(ledger.seen, slotOf('media', SPEAKER), phone.steps.media.current);
     }
 }
 
@@ -114,7 +120,11 @@ function followRingLink(turn: Turn) {
         ledger.seen[follower] !== undefined &&
         !isMasked(turn, follower) &&
         ![ledger.seen[follower], ledger.sent[follower]].includes(heardSteps(phone, follower));
-    if (dragged('ring', 'notification') || dragged('notification', 'ring')) {
+    // While the ringer was off, notification could have been moved unseen.
+    const wasAudible = (ledger.seen.ring ?? 0) > 0;
+    if (wasAudible && (dragged('ring', 'notification') || dragged('notification', 'ring'))) {
+        const { notification: beforeLowest = ledger.beforeLowest.ring } = ledger.beforeLowest;
+        ledger.beforeLowest = put(ledger.beforeLowest, 'ring', beforeLowest);
         ledger.ringLinked = true;
         ledger.sent = put(ledger.sent, 'ring', heardSteps(phone, 'ring'));
         for (const record of ['own', 'seen', 'sent'] as const) {
