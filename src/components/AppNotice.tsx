@@ -26,7 +26,8 @@ export function AppNotice() {
 const styles = StyleSheet.create({
     place: {
         position: 'absolute',
-        alignItems: 'center',
+        flexDirection: 'row',
+        justifyContent: 'center',
         paddingHorizontal: SPACE.gutter,
         pointerEvents: 'box-none',
     },

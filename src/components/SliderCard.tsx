@@ -63,7 +63,7 @@ export function SliderCard({
 
 const styles = StyleSheet.create({
     card: { gap: 2, paddingBottom: SPACE.xs },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    label: { flex: 1 },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+    label: { flexGrow: 1, flexShrink: 1 },
     extra: { gap: SPACE.sm, paddingBottom: SPACE.md },
 });

@@ -39,6 +39,7 @@ export function Toast({ notice: { icon, text, action } }: { notice: Notice }) {
 
 const styles = StyleSheet.create({
     toast: {
+        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACE.md,
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
         borderWidth: 1,
     },
     stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-    text: { flexShrink: 1, flexGrow: 1, paddingVertical: SPACE.sm },
+    text: { flexShrink: 1, flexGrow: 1, minWidth: 0, paddingVertical: SPACE.sm },
     action: { alignItems: 'center', justifyContent: 'center' },
     actionLabel: { textDecorationLine: 'underline' },
 });

@@ -11,6 +11,7 @@ import { AppList } from '@/components/rules/AppList';
 import { Screen } from '@/components/Screen';
 import { ServiceBanner } from '@/components/ServiceBanner';
 import { TextField } from '@/components/TextField';
+import { useCramped } from '@/hooks/useCramped';
 import { useInstalledApps } from '@/hooks/useInstalledApps';
 import { usePalette } from '@/hooks/usePalette';
 import { useSelect } from '@/hooks/useRuntime';
@@ -41,6 +42,7 @@ export default function AppRulesScreen() {
     const rules = useSelect('appRules', ({ items }) => items);
     const [query, setQuery] = useState('');
     const field = useRef<TextInput>(null);
+    const cramped = useCramped();
     const loading = installed === null && !failed;
     const catalog = useMemo(
         () => (loading ? [] : buildCatalog(installed, rules)),
@@ -53,10 +55,12 @@ export default function AppRulesScreen() {
         field.current?.focus();
     };
 
-    const count = installed && (
-        <AppText aria-live="polite" variant="value" tone="muted" maxFontSizeMultiplier={1.3}>
-            {found.length === 1 ? '1 app' : `${found.length} apps`}
-        </AppText>
+    const count = installed && !cramped && (
+        <View aria-live="polite" collapsable={false}>
+            <AppText variant="value" tone="muted">
+                {found.length === 1 ? '1 app' : `${found.length} apps`}
+            </AppText>
+        </View>
     );
     const header = (
         <View style={styles.header}>

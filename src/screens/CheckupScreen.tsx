@@ -29,7 +29,7 @@ export default function CheckupScreen() {
                     inverted
                     icon={failed > 0 ? 'alert-triangle' : 'check'}
                     title={failed > 0 ? trouble : 'Everything is working'}
-                    description={`${passed} of ${passed + failed} checks passed`}
+                    description={`${passed} checks passed`}
                 />
             </Card>
             <FindingList heading="Needs attention" findings={findings.get('problem')} />

@@ -24,7 +24,7 @@ interface ProfileRowProps {
 }
 
 function describeLevels({ media, ring, ringerMode }: Profile) {
-    const off = ringerMode === 'silent' ? 'Ringer off' : 'Vibrate';
+    const off = ringerMode === 'silent' ? 'Ringer\u00A0off' : 'Vibrate';
     return `Media\u00A0${formatPct(media)} · ${ring > 0 ? `Ring\u00A0${formatPct(ring)}` : off}`;
 }
 

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     button: {
         flexGrow: 1,
         flexShrink: 1,
+        justifyContent: 'space-between',
         gap: 2,
         padding: SPACE.md,
         borderRadius: RADIUS.well,

@@ -7,6 +7,7 @@ import { listRowSpacing } from '@/components/CardList';
 import { ListRow } from '@/components/ListRow';
 import { formatPct } from '@/components/Slider';
 import { STREAM_NAMES } from '@/config/messages';
+import { useCramped } from '@/hooks/useCramped';
 import { useSelect } from '@/hooks/useRuntime';
 import type { CatalogEntry } from '@/services/appCatalog';
 import { SPACE } from '@/theme';
@@ -38,6 +39,7 @@ function useBadges({ packageName, rule, uninstalled }: CatalogEntry) {
 export const AppRow = memo(({ entry }: { entry: CatalogEntry }) => {
     const navigation = useNavigation();
     const badges = useBadges(entry);
+    const cramped = useCramped();
     const { packageName, label, namesake } = entry;
     return (
         <Card flush style={listRowSpacing}>
@@ -45,6 +47,7 @@ export const AppRow = memo(({ entry }: { entry: CatalogEntry }) => {
                 title={label}
                 description={namesake ? packageName : undefined}
                 leading={<AppIcon app={entry} />}
+                trailing={cramped ? null : undefined}
                 onPress={() => navigation.navigate('RuleEditor', { packageName, label })}
             >
                 {badges.length > 0 && (

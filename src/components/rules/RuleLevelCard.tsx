@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -15,6 +15,8 @@ import { SPACE } from '@/theme';
 import type { RuleStream } from '@/types/records';
 
 const FIRST_PCT = 50;
+/** Room for "100%", so that the slider keeps its length under the finger. */
+const VALUE_WIDTH = 48;
 
 interface RuleLevelCardProps {
     control: Control<RuleFields>;
@@ -29,6 +31,7 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
     const pct = field.value ?? restingPct;
     const unchanged = field.value === null;
     const name = STREAM_NAMES[stream];
+    const minWidth = VALUE_WIDTH * useWindowDimensions().fontScale;
 
     const handleToggle = () => {
         setRestingPct(pct);
@@ -41,7 +44,6 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
                 <View aria-hidden style={styles.name}>
                     <Icon name={STREAM_ICONS[stream]} />
                     <AppText variant="row">{name}</AppText>
-                    {!unchanged && <AppText variant="value">{formatPct(pct)}</AppText>}
                 </View>
                 <Chip
                     role="checkbox"
@@ -52,14 +54,25 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
                     onPress={handleToggle}
                 />
             </View>
-            <Slider
-                label={name}
-                value={pct}
-                keyStep={LEVEL_KEY_STEP}
-                tone={unchanged ? 'outline' : 'accent'}
-                format={unchanged ? () => 'Unchanged' : formatPct}
-                onChange={field.onChange}
-            />
+            <View style={styles.level}>
+                <Slider
+                    label={name}
+                    value={pct}
+                    keyStep={LEVEL_KEY_STEP}
+                    tone={unchanged ? 'outline' : 'accent'}
+                    format={unchanged ? () => 'Unchanged' : formatPct}
+                    onChange={field.onChange}
+                    style={styles.slider}
+                />
+                <AppText
+                    aria-hidden
+                    variant="value"
+                    tone={unchanged ? 'muted' : 'text'}
+                    style={[styles.value, { minWidth }]}
+                >
+                    {unchanged ? '–' : formatPct(pct)}
+                </AppText>
+            </View>
             {!!note && <Note text={note} />}
         </Card>
     );
@@ -74,11 +87,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
     },
-    name: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        flexShrink: 1,
-        alignItems: 'center',
-        columnGap: SPACE.sm,
-    },
+    name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    level: { flexDirection: 'row', alignItems: 'center' },
+    slider: { flex: 1 },
+    value: { textAlign: 'right' },
 });
