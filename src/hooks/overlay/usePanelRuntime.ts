@@ -2,21 +2,31 @@ import { useMemo } from 'react';
 import type { StoreApi } from 'zustand';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/services/createRuntime';
-import type { Stores } from '@/store/createStores';
 
-/** The same store, but silent while the panel is closed. Its listeners catch up as that opens. */
-const whileOpen = <State>(store: StoreApi<State>, panel: Stores['panel']): StoreApi<State> => ({
+/** The same store, but silent while the panel is closed. Its listeners catch up before that opens. */
+const whileOpen = <State>(
+    store: StoreApi<State>,
+    { stores: { panel }, overlays }: Runtime,
+): StoreApi<State> => ({
     ...store,
     subscribe(listener) {
         let told = store.getState();
         function catchUp() {
-            if (panel.getState().open && told !== store.getState()) {
-                const before = told;
-                told = store.getState();
+            const before = told;
+            told = store.getState();
+            if (told !== before) {
                 listener(told, before);
             }
         }
-        const cancels = [store.subscribe(catchUp), panel.subscribe(catchUp)];
+        const follow = () => panel.getState().open && catchUp();
+        const cancels = [
+            store.subscribe(follow),
+            panel.subscribe(follow),
+            // Drawing as the finger lands leaves nothing to do when it lifts.
+            overlays.state.subscribe(
+                (now, before) => now.fingerDown && !before.fingerDown && catchUp(),
+            ),
+        ];
         return () => cancels.forEach((cancel) => cancel());
     },
 });
@@ -25,14 +35,14 @@ const whileOpen = <State>(store: StoreApi<State>, panel: Stores['panel']): Store
 export function usePanelRuntime(): Runtime {
     const runtime = useRuntime();
     return useMemo(() => {
-        const { panel, levels, brightness, boost, notice, agenda } = runtime.stores;
+        const { levels, brightness, boost, notice, agenda } = runtime.stores;
         const stores = {
             ...runtime.stores,
-            levels: whileOpen(levels, panel),
-            brightness: whileOpen(brightness, panel),
-            boost: whileOpen(boost, panel),
-            notice: whileOpen(notice, panel),
-            agenda: whileOpen(agenda, panel),
+            levels: whileOpen(levels, runtime),
+            brightness: whileOpen(brightness, runtime),
+            boost: whileOpen(boost, runtime),
+            notice: whileOpen(notice, runtime),
+            agenda: whileOpen(agenda, runtime),
         };
         return { ...runtime, stores };
     }, [runtime]);
