@@ -52,6 +52,19 @@ test('a drag renders only its own row', () => {
     expect(controls).not.toHaveBeenCalled();
 });
 
+test('moves within one step are shown, but saved only on release', () => {
+    const { phone, openPanel } = mount('panel');
+    openPanel();
+    const { storageWrites } = phone.read();
+    const thumb = screen.getByLabelText('Media volume').find(({ props }) => props.onSlidingStart);
+    act(() => thumb.props.onSlidingStart());
+    [32, 31, 30].forEach((pct) => act(() => thumb.props.onValueChange(pct)));
+    expect(screen.getByText('30%', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(phone.read().storageWrites).toBe(storageWrites);
+    act(() => thumb.props.onSlidingComplete());
+    expect(phone.shown('media').pct).toBe(30);
+});
+
 test('the closed panel does not render for events, and opens up to date', () => {
     const { phone, onRender, openPanel } = mount('panel');
     onRender.mockClear();

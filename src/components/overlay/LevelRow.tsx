@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -11,6 +11,7 @@ import { SIZE, SPACE, TYPE } from '@/theme';
 import type { Access } from '@/types/access';
 import type { Direction } from '@/utils/swipeStepper';
 import { useIsMinimal } from './panelLook';
+import { Readout, type ReadoutHandle } from './Readout';
 import { RowNote } from './RowNote';
 import { StepButton } from './StepButton';
 
@@ -36,6 +37,8 @@ interface LevelRowProps {
     disabled?: boolean;
     note: string | null;
     mendedBy?: Access;
+    /** A value that the phone is already at is only shown, and is sent if the drag ends there. */
+    isPresentStep?: (value: number) => boolean;
     onChange: (value: number) => void;
     onStep: (direction: Direction) => void;
 }
@@ -64,6 +67,7 @@ export function LevelRow({
     disabled = false,
     note,
     mendedBy,
+    isPresentStep,
     onChange,
     onStep,
 }: LevelRowProps) {
@@ -71,22 +75,39 @@ export function LevelRow({
     const { fontScale } = useWindowDimensions();
     const captionAbove = easyTouch || fontScale > LARGE_TEXT;
     const captioned = !useIsMinimal() || captionAbove;
-    const width = VALUE_WIDTH * fontScale;
     const handleStep = usePanelUse()(onStep);
     const [dragged, setDragged] = useState(false);
     // A note moves only the rows below it, so the dragged row's own need not wait.
     const shownNote = useSteady(note, ({ fingerDown }) => fingerDown && !dragged);
+    const readout = useRef<ReadoutHandle>(null);
+    const unsent = useRef(false);
+
+    const handleMove = (at: number) => {
+        unsent.current = isPresentStep?.(at) ?? false;
+        readout.current?.preview(unsent.current ? at : null);
+        if (!unsent.current) {
+            setDragged(true);
+            onChange(at);
+        }
+    };
+    const handleRelease = (at: number) => {
+        readout.current?.preview(null);
+        setDragged(false);
+        if (unsent.current) {
+            unsent.current = false;
+            onChange(at);
+        }
+    };
 
     const stepper = { name, disabled, onStep: handleStep };
     const figure = (
-        <AppText
-            aria-hidden
-            variant="value"
+        <Readout
+            ref={readout}
+            value={value}
+            format={format}
             tone={boosted && value > 0 ? 'boost' : 'text'}
-            style={[styles.figure, !captioned && { width }]}
-        >
-            {format(value)}
-        </AppText>
+            width={captioned ? undefined : VALUE_WIDTH * fontScale}
+        />
     );
     const caption = (
         <View aria-hidden style={[styles.caption, captionAbove ? styles.above : styles.tucked]}>
@@ -117,11 +138,8 @@ export function LevelRow({
                                 format={(at) => (status ? `${format(at)}, ${status}` : format(at))}
                                 tone={boosted ? 'boost' : 'accent'}
                                 disabled={disabled}
-                                onChange={(at) => {
-                                    setDragged(true);
-                                    onChange(at);
-                                }}
-                                onCommit={() => setDragged(false)}
+                                onChange={handleMove}
+                                onCommit={handleRelease}
                                 onStep={handleStep}
                             />
                         </View>
@@ -155,7 +173,6 @@ const styles = StyleSheet.create({
     // The caption lies in the empty top of the slider's target.
     tucked: { marginTop: SPACE.xs, marginBottom: -14 },
     title: { flexShrink: 1 },
-    figure: { marginStart: 'auto', textAlign: 'right' },
     controls: { flexDirection: 'row', alignItems: 'center' },
     easyControls: { gap: SPACE.sm },
     scale: {

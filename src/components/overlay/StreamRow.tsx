@@ -4,6 +4,7 @@ import { OBSTACLE_TEXTS, STREAM_NAMES } from '@/config/messages';
 import { useRuntime, useSelect } from '@/hooks/useRuntime';
 import type { Stream } from '@/types/audio';
 import type { Levels } from '@/types/levels';
+import { toSteps } from '@/utils/steps';
 import { LevelRow } from './LevelRow';
 import { MuteToggle } from './MuteToggle';
 
@@ -17,7 +18,7 @@ function statusOf(stream: Stream, { streams, ringerMode }: Levels) {
 }
 
 function StreamRowView({ stream }: { stream: Stream }) {
-    const { volume } = useRuntime();
+    const { volume, stores } = useRuntime();
     const level = useSelect('levels', ({ streams }) => streams[stream]);
     const status = useSelect('levels', (levels) => statusOf(stream, levels));
     const fixed = useSelect('levels', ({ fixedVolume }) => fixedVolume);
@@ -35,6 +36,9 @@ function StreamRowView({ stream }: { stream: Stream }) {
             disabled={fixed}
             note={obstacle && !fixed ? OBSTACLE_TEXTS[obstacle] : null}
             mendedBy={obstacle === 'dnd' ? 'dnd' : undefined}
+            isPresentStep={(at) =>
+                toSteps(at, level) === stores.levels.getState().streams[stream].steps
+            }
             onChange={(to) => volume.set(stream, to)}
             onStep={(direction) => volume.nudge(stream, direction)}
         />
