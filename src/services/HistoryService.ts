@@ -37,7 +37,7 @@ export function createHistoryService({ device, stores }: ServiceContext, volume:
         );
     }
 
-    function record({ landed, before }: VolumeReport) {
+    function record({ landed, outside, before }: VolumeReport) {
         const batch = (all()[0]?.batch ?? 0) + 1;
         const changes = new Map<string, AutomaticChange>();
         for (const { stream, output, pct, reason, ...write } of landed) {
@@ -57,7 +57,9 @@ export function createHistoryService({ device, stores }: ServiceContext, volume:
                 });
             }
         }
-        const added = [...changes.values()].filter((change) => !repeatsLatest(change));
+        const added = [...changes.values()].filter(
+            (change) => outside.length === 0 || !repeatsLatest(change),
+        );
         if (added.length > 0) {
             stores.history.setState({ items: [...added, ...all()].slice(0, HISTORY_LENGTH) });
         }

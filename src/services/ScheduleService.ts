@@ -63,11 +63,11 @@ export function createScheduleService({ device, stores, guarded }: ServiceContex
         const scheduled = survey.open.filter(({ key }) => serviceEnabled && !skipped.has(key));
         const open = timed ? withTimed(scheduled, timed, now, offset) : scheduled;
         const next = serviceEnabled ? survey.next : null;
-        const boundary = open.reduce(
+        const boundary = survey.open.reduce(
             (soonest, { end }) => Math.min(soonest, end),
-            next?.start ?? Infinity,
+            Math.min(next?.start ?? Infinity, (timed?.endsAt ?? Infinity) + offset),
         );
-        keepWatch(boundary === Infinity ? null : instantOf(boundary, now, clock));
+        keepWatch(next || timed ? instantOf(boundary, now, clock) : null);
         valid = {
             from: now,
             until: instantOf(Math.min(boundary, (today + 1) * DAY_MS), now, clock),

@@ -1,5 +1,5 @@
 import { undoableChanges } from '@/services/HistoryService';
-import { HOME, LOUD, setUp, WORK } from './harness';
+import { BUDS, HOME, LOUD, setUp, WORK } from './harness';
 
 const changes = (user) => user.stored('history');
 const undoable = (user) => undoableChanges(user.state('history').items, user.state('levels'));
@@ -44,4 +44,11 @@ test('a change that is no longer in force cannot be undone', () => {
     expect(undoable(user)).toHaveLength(1);
     user.pressKey('down');
     expect(undoable(user)).toEqual([]);
+});
+
+test('the limit is listed for each output, but once for a key that keeps hitting it', () => {
+    const user = setUp({ settings: { headphoneLimitPct: 20 } });
+    ['wired', BUDS].forEach((output) => user.routeTo(output));
+    user.pressKey('up');
+    expect(changes(user).map(({ output }) => output)).toEqual([BUDS, 'wired']);
 });

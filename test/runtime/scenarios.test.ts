@@ -104,6 +104,7 @@ const SCENARIOS = [
     ['the other mute icons', 'set alarm 40%; mute alarm → a1; unmute alarm → a3; set ring 10%; mute ring → r0; unmute ring → r1'],
     ['the picked profile returns', 'pick normal → m8; at Tue 9:00 → profile meeting, m2, r0; at Tue 17:00 → profile normal, m8, r5', during(WORK)],
     ['picking dismisses a window', 'at Tue 9:00; pick outdoor; kill; at Tue 9:01 → profile outdoor, m15; at Tue 17:00 → profile outdoor; at Wed 9:00 → profile meeting', during(WORK)],
+    ['a dismissal ends with its window', 'at Tue 16:59; pick outdoor; wait 60000; at Tue 16:00 → profile meeting', during(WORK)],
     ['picking in a ruled app is heard at once', 'open Loud; pick meeting → m2; home → m2; open Loud → m14'],
     ['days name the start', 'at Fri 2:00 → profile none; at Sat 2:00 → profile silent, a5; at Sat 6:00 → profile none, r5', during({ ...NIGHT, days: 16 })],
     ['a resumed window takes a hand level', 'at Tue 12:00 → profile library, m3; set media 0%; at Tue 13:00 → profile meeting, m0; at Tue 17:00 → profile none, m0, r5', during(WORK, schedule('library', '12:00', '13:00'))],
