@@ -19,7 +19,11 @@ export function snapshot(user) {
 }
 
 const slotOf = (stream, { output }) => (stream === 'media' ? `media:${output}` : stream);
-const isLearning = (state) => Object.keys(state.ledger.unconfirmed).length > 0;
+
+/** An outside change on Bluetooth, or to media in a call, is judged later. */
+const isLearning = ({ ledger, inCall, steps }) =>
+    Object.keys(ledger.unconfirmed).length > 0 ||
+    (inCall && steps.media !== ledger.seen[slotOf('media', ledger)]);
 
 function ceilingOf(stream, { levels, settings, output }) {
     const { max } = levels.streams[stream];

@@ -1,10 +1,8 @@
 import { createRuntime } from '@/services/createRuntime';
 import { createPhone } from '../../dev/phone/createPhone';
+import { LAUNCHER, MAPS, MUSIC, VIDEO } from '../../dev/phone/sampleApps';
 
-export const LOUD = 'com.example.music';
-export const QUIET = 'com.example.video';
-export const RINGING = 'com.example.maps';
-export const HOME = 'com.example.launcher';
+export const [LOUD, QUIET, RINGING, HOME] = [MUSIC, VIDEO, MAPS, LAUNCHER];
 export const BUDS = 'AA:00:00:00:00:01';
 export const CAR = 'AA:00:00:00:00:02';
 

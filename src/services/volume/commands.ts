@@ -6,8 +6,8 @@ import { forgetObstacle, setByHand } from './handLevels';
 import { stateOf, type Command, type Request, type Turn } from './model';
 import { learnUnconfirmed } from './outsideChanges';
 import { applyEdit, pickProfile } from './profileCommands';
-import { heardSteps, leaderOf, put, slotOf } from './slots';
-import { ceilingOf, chargeOf, targetOf } from './targets';
+import { ceilingOf, heardSteps, leaderOf, put, slotOf } from './slots';
+import { chargeOf, targetOf } from './targets';
 
 function presentPct(turn: Turn, stream: Stream) {
     const range = turn.phone.steps[stream];

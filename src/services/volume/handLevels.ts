@@ -5,8 +5,8 @@ import { replaceOrAdd, without } from '@/utils/lists';
 import { findDevice } from '@/utils/lookup';
 import { pctFor, toSteps } from '@/utils/steps';
 import type { Turn } from './model';
-import { outputOf, put, slotOf } from './slots';
-import { autoAppliedDevice, ceilingOf, chargeOf, presentLayers } from './targets';
+import { ceilingOf, outputOf, put, slotOf } from './slots';
+import { autoAppliedDevice, chargeOf, presentLayers } from './targets';
 
 export function changeDevice(turn: Turn, address: string | null, change: Partial<BtDevice>) {
     const device = findDevice(turn.devices, address);

@@ -3,8 +3,8 @@ import { SILENT, type Cause } from '@/types/levels';
 import { pctFor } from '@/utils/steps';
 import { followsRinger } from '@/utils/streams';
 import type { Scene, Turn, Write } from './model';
-import { heardSteps, isLocked, isMasked, leaderOf, put, slotOf } from './slots';
-import { ceilingOf, targetOf, type Target } from './targets';
+import { ceilingOf, heardSteps, isLocked, isMasked, leaderOf, put, slotOf } from './slots';
+import { targetOf, type Target } from './targets';
 
 // Ring goes last: it wins where the two are linked, and silent can block the others.
 const WRITE_ORDER: Stream[] = ['media', 'alarm', 'call', 'notification', 'ring'];

@@ -1,5 +1,6 @@
 import { STREAMS, type AudioReading, type OutputId, type Stream } from '@/types/audio';
 import { SILENT, type Slot } from '@/types/levels';
+import { isHeadphones } from '@/utils/outputs';
 import type { Scene } from './model';
 
 const MEDIA_PREFIX = 'media:';
@@ -36,14 +37,35 @@ export function heardSteps(phone: AudioReading, stream: Stream): number {
     return phone.steps[stream].current;
 }
 
-/** The stream reads 0 because of the ringer mode or Do Not Disturb, and its real step is hidden. */
-export function isMasked({ phone, ledger }: Scene, stream: Stream): boolean {
+/** The highest step that the stream may take on the present output. */
+export function ceilingOf({ phone, world }: Scene, stream: Stream): number {
+    const { max } = phone.steps[stream];
+    return stream === 'media' && world.headphoneLimitPct !== null && isHeadphones(phone.output)
+        ? Math.max(1, Math.floor((world.headphoneLimitPct * max) / 100))
+        : max;
+}
+
+/** A call takes media to the earpiece, which has its own level. The hang-up shows what is real. */
+function isMediaAwayOnCall(scene: Scene): boolean {
+    const { inCall, output, steps } = scene.phone;
+    const { current } = steps.media;
+    return (
+        inCall &&
+        current !== (scene.ledger.seen[slotOf('media', output)] ?? current) &&
+        current <= ceilingOf(scene, 'media')
+    );
+}
+
+/** The ringer mode, Do Not Disturb or a call hides the stream's real step. */
+export function isMasked(scene: Scene, stream: Stream): boolean {
+    const { phone, ledger } = scene;
+    if (stream === 'media') {
+        return ledger.mediaMutedByDnd || isMediaAwayOnCall(scene);
+    }
     if (heardSteps(phone, stream) > 0) {
         return false;
     }
     switch (stream) {
-        case 'media':
-            return ledger.mediaMutedByDnd;
         case 'ring':
             return ledger.dnd === 'theirs';
         case 'notification':

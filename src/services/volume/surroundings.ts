@@ -74,7 +74,7 @@ function arrive(turn: Turn) {
     // A level that a rule or mute left behind is not the user's.
     const leftOn = slotLastHeard(turn);
     const isOurs = [ledger.seen[leftOn], ledger.sent[leftOn]].includes(range.current);
-    const masked = isMasked(turn, 'media');
+    const masked = ledger.mediaMutedByDnd;
     const own = ledger.own[slot];
     const found = isOurs || masked ? ledger.own[leftOn] : pctFor(range.current, own, range);
     ledger.own = put(ledger.own, slot, isLocked(turn, 'media') ? (own ?? found) : found);
@@ -99,10 +99,6 @@ function followCall(turn: Turn, rerouted: boolean) {
     // Android keeps a call level for each route, so a different one here is nobody's change.
     if ((switched || rerouted) && turn.world.enabled) {
         ledger.seen = put(ledger.seen, 'call', range.current);
-    }
-    // Media follows a call to the earpiece, which has a level of its own too.
-    if (switched && phone.output === SPEAKER && turn.world.enabled && !isMasked(turn, 'media')) {
-        ledger.seen = put(ledger.seen, slotOf('media', SPEAKER), phone.steps.media.current);
     }
 }
 

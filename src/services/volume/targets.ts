@@ -6,7 +6,7 @@ import { findDevice, findProfile, findRule } from '@/utils/lookup';
 import { isHeadphones } from '@/utils/outputs';
 import { toPct, toSteps } from '@/utils/steps';
 import type { Scene } from './model';
-import { heardSteps, outputOf, slotOf, streamOf } from './slots';
+import { ceilingOf, heardSteps, outputOf, slotOf, streamOf } from './slots';
 
 export interface Layers {
     visit: Ledger['visit'];
@@ -94,14 +94,6 @@ export function chargeOf(scene: Scene, slot: Slot, layers = presentLayers(scene)
         }
     }
     return { layer: 'visit', pct: ruled, cause };
-}
-
-/** The highest step that the stream may take on the present output. */
-export function ceilingOf({ phone, world }: Scene, stream: Stream): number {
-    const { max } = phone.steps[stream];
-    return stream === 'media' && world.headphoneLimitPct !== null && isHeadphones(phone.output)
-        ? Math.max(1, Math.floor((world.headphoneLimitPct * max) / 100))
-        : max;
 }
 
 function levelInCall(scene: Scene): Level | null {
