@@ -36,6 +36,21 @@ test('the up arrow on a chip does the same', async ({ page, phone }) => {
     await expect(controlOf(page, 'Meeting')).toBeFocused();
 });
 
+test('an arrow leads to custom profiles, and from the end back to the start', async ({
+    page,
+    phone,
+}) => {
+    await startOverMusic(phone, { profiles: [LIBRARY] });
+    await openPanel(page);
+    await expect(controlOf(page, 'Library')).not.toBeInViewport();
+    await controlOf(page, 'More profiles').click();
+    await expect(controlOf(page, 'Library')).toBeInViewport({ ratio: 0.98 });
+    await expect(async () => {
+        await controlOf(page, 'More profiles').click();
+        await expect(controlOf(page, 'Normal')).toBeInViewport({ ratio: 0.98, timeout: 1500 });
+    }).toPass();
+});
+
 test('few of many chips are built, yet the last can be reached', async ({ page, phone }) => {
     const profiles = Array.from({ length: 60 }, (_, n) => ({
         ...LIBRARY,

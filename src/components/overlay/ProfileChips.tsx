@@ -1,13 +1,16 @@
 import { useRef } from 'react';
-import { FlatList, StyleSheet, type View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
 import { keyProps } from '@/components/keyProps';
+import { BUILT_IN_PROFILES } from '@/config/defaults';
 import { usePanelUse } from '@/hooks/overlay/usePanelUse';
 import { useRuntime, useSelect } from '@/hooks/useRuntime';
 import type { Profile } from '@/types/records';
 
 // A screenful and one more, so that the Tab key always has a next chip to reach.
 const CHIPS_AT_ONCE = 5;
+const PAGE_SHARE = 0.75;
 
 export interface TimedRequest {
     profile: Profile;
@@ -45,21 +48,42 @@ function ProfileChip({ profile, onAskDuration }: ProfileChipsProps & { profile: 
 }
 
 export function ProfileChips({ onAskDuration }: ProfileChipsProps) {
+    const profiles = useSelect('profiles', ({ items }) => items);
+    const list = useRef<FlatList<Profile>>(null);
+    const scroll = useRef({ x: 0, width: 0, contentWidth: 0 }).current;
+
+    const showMore = usePanelUse()(() => {
+        const { x, width, contentWidth } = scroll;
+        const atEnd = x + width >= contentWidth - 1;
+        list.current?.scrollToOffset({ offset: atEnd ? 0 : x + width * PAGE_SHARE });
+    });
+
     return (
-        <FlatList
-            horizontal
-            data={useSelect('profiles', ({ items }) => items)}
-            renderItem={({ item }) => <ProfileChip profile={item} onAskDuration={onAskDuration} />}
-            initialNumToRender={CHIPS_AT_ONCE}
-            maxToRenderPerBatch={CHIPS_AT_ONCE}
-            windowSize={3}
-            showsHorizontalScrollIndicator={false}
-            style={styles.list}
-        />
+        <View style={styles.row}>
+            <FlatList
+                ref={list}
+                horizontal
+                data={profiles}
+                renderItem={({ item }) => (
+                    <ProfileChip profile={item} onAskDuration={onAskDuration} />
+                )}
+                initialNumToRender={CHIPS_AT_ONCE}
+                maxToRenderPerBatch={CHIPS_AT_ONCE}
+                windowSize={3}
+                showsHorizontalScrollIndicator={false}
+                onLayout={({ nativeEvent }) => (scroll.width = nativeEvent.layout.width)}
+                onScroll={({ nativeEvent }) => (scroll.x = nativeEvent.contentOffset.x)}
+                onContentSizeChange={(width) => (scroll.contentWidth = width)}
+            />
+            {/* The built-in chips can fill the row exactly, leaving no hint of the rest. */}
+            {profiles.length > BUILT_IN_PROFILES.length && (
+                <IconButton icon="chevron-right" label="More profiles" onPress={showMore} />
+            )}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    list: { flexGrow: 0 },
+    row: { flexDirection: 'row' },
     chip: { maxWidth: 220, marginHorizontal: 3 },
 });
