@@ -171,6 +171,7 @@ export const WHEN_OBEYED = {
         before.output !== after.output ||
         // A level that was held back may be the user's own.
         before.levels.streams.media.obstacle !== null ||
+        isLearning(before) ||
         before.dnd !== after.dnd ||
         before.steps.media === after.steps.media ||
         user

@@ -21,6 +21,15 @@ describe.each(['before', 'after'])('a kill just %s the write', (when) => {
         expect(user.steps().ring).toBe(2);
     });
 
+    test('does not lose a media change made during a call', () => {
+        const user = setUp();
+        user.setCall(true);
+        user.setSteps('media', 11);
+        user.killAtWrite(1, when);
+        user.set('media', 20);
+        expect(user.steps().media).toBe(3);
+    });
+
     test('does not lose the notification change that shows the link to ring', () => {
         const user = setUp({}, { linkedRing: true });
         user.killAtWrite(1, when);
