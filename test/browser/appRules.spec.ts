@@ -17,7 +17,7 @@ import {
     switchTo,
     textbox,
     toggle,
-} from './support/automation';
+} from './support/app';
 import { expectInPanel, setInPanel } from './support/panelLevels';
 
 const MUSIC_RULE = { packageName: MUSIC, label: 'Music', media: 90 };

@@ -1,6 +1,6 @@
 import { MUSIC } from '../../dev/phone/sampleApps';
 import { expect, expectAccessible, startWith, test } from './support';
-import { button, openFromHome, RUNNING, textbox } from './support/automation';
+import { button, openFromHome, RUNNING, textbox } from './support/app';
 import { expectControlsFit } from './support/layout';
 import { LOOKS } from './support/looks';
 

@@ -9,7 +9,7 @@ import {
     shownText,
     stored,
     toggle,
-} from './support/automation';
+} from './support/app';
 import { expectInPanel, setInPanel } from './support/panelLevels';
 
 const BUDS = { address: 'AA:00:00:00:00:01', name: 'Headphones', media: 40 };

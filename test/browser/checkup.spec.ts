@@ -1,6 +1,6 @@
 import { ACCESSES } from '@/types/access';
 import { expect, startWith, test } from './support';
-import { button, byKeyboard, openFromHome, RUNNING, shownText } from './support/automation';
+import { button, byKeyboard, openFromHome, RUNNING, shownText } from './support/app';
 
 const ALL_WELL = 'Everything is working';
 

@@ -8,7 +8,7 @@ import {
     slider,
     stored,
     toggle,
-} from './support/automation';
+} from './support/app';
 import { setInPanel } from './support/panelLevels';
 
 test('a lock undoes a stuck key, while the panel still works', async ({ page, phone }) => {

@@ -12,7 +12,7 @@ import {
     shownText,
     stored,
     switchTo,
-} from './support/automation';
+} from './support/app';
 
 test.beforeEach(({ phone }) =>
     startWith(phone, {

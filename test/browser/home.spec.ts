@@ -1,6 +1,6 @@
 import { btDevice, CAR, NIGHT, RULES, WORK } from '../runtime/harness';
 import { expect, startWith, test } from './support';
-import { button, group, openFromHome, RUNNING, shownText, toggle } from './support/automation';
+import { button, group, openFromHome, RUNNING, shownText, toggle } from './support/app';
 import { setInPanel } from './support/panelLevels';
 
 const IN_USE = {

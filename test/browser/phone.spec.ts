@@ -1,5 +1,5 @@
 import { dragSlider, expect, expectAccessible, startWith, test } from './support';
-import { button } from './support/automation';
+import { button } from './support/app';
 
 const DESK = { width: 1280, height: 800 };
 const SERVICE_ON = { settings: { serviceEnabled: true } };

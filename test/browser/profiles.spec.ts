@@ -13,7 +13,7 @@ import {
     slider,
     stored,
     textbox,
-} from './support/automation';
+} from './support/app';
 
 const DUPLICATE = 'A profile with this name already exists.';
 const GYM = { id: 'gym', name: 'Gym', media: 80 };

@@ -12,7 +12,7 @@ import {
     shownText,
     stored,
     toggle,
-} from './support/automation';
+} from './support/app';
 
 async function addSchedule(page, profile) {
     await button(page, `Edit ${profile}`).click();

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, startWith, test } from './support';
-import { button, byKeyboard, openFromHome, radio, textbox } from './support/automation';
+import { button, byKeyboard, openFromHome, radio, textbox } from './support/app';
 import { expectControlsFit } from './support/layout';
 import { LOOKS } from './support/looks';
 

@@ -10,7 +10,7 @@ import {
     stored,
     textbox,
     toggle,
-} from './support/automation';
+} from './support/app';
 
 const preview = (page) => page.getByRole('img', { name: /^Preview/ });
 const writes = async (phone) => (await phone.read()).storageWrites;

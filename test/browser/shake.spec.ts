@@ -9,7 +9,7 @@ import {
     shownText,
     switchTo,
     toggle,
-} from './support/automation';
+} from './support/app';
 
 test.beforeEach(async ({ page, phone }) => {
     await startWith(phone, { settings: RUNNING });

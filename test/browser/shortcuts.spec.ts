@@ -1,5 +1,5 @@
 import { dragSlider, expect, startWith, test } from './support';
-import { button } from './support/automation';
+import { button } from './support/app';
 
 const SERVICE_ON = { settings: { serviceEnabled: true } };
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { button, byKeyboard, dialog, heading, toggle } from './support/automation';
+import { button, byKeyboard, dialog, heading, toggle } from './support/app';
 
 const denied = ['overlay', 'writeSettings', 'accessibility', 'notifications'];
 const ticks = (page) => page.getByRole('img', { name: /granted$/ });
