@@ -71,9 +71,14 @@ export function Slider({
     const raise = () => stepBy(1);
     const lower = () => stepBy(-1);
 
+    // The library moves a held thumb itself. Feeding it values too would draw each move twice.
+    const handleGrab = () => {
+        drag.current = { at: value };
+        setThumb({ at: value, released: false });
+    };
     const handleMove = (at: number) => {
-        setThumb({ at, released: !drag.current });
         if (!drag.current) {
+            setThumb({ at, released: true });
             jumpTo(at);
         } else if (at !== drag.current.at) {
             drag.current = { at };
@@ -90,7 +95,7 @@ export function Slider({
     };
 
     const shown = thumb?.at ?? value;
-    const fill = palette[shown > min ? tone : 'accent'];
+    const fill = palette[value > min ? tone : 'accent'];
     return (
         <View
             accessible
@@ -126,9 +131,7 @@ export function Slider({
                     minimumTrackTintColor={fill}
                     maximumTrackTintColor={palette.outline}
                     thumbTintColor={fill}
-                    onSlidingStart={() => {
-                        drag.current = { at: value };
-                    }}
+                    onSlidingStart={handleGrab}
                     onValueChange={(offset) => handleMove(min + offset)}
                     onSlidingComplete={handleRelease}
                     onResponderTerminate={handleRelease}
