@@ -49,7 +49,7 @@ export function Slider({
     style,
 }: SliderProps) {
     const palette = usePalette();
-    const drag = useRef<{ at: number } | null>(null);
+    const drag = useRef<{ from: number; at: number } | null>(null);
     const [thumb, setThumb] = useState<{ at: number; released: boolean } | null>(null);
 
     // The native thumb moves only when its prop changes, so a release is drawn before the return.
@@ -73,7 +73,7 @@ export function Slider({
 
     // The library moves a held thumb itself. Feeding it values too would draw each move twice.
     const handleGrab = () => {
-        drag.current = { at: value };
+        drag.current = { from: value, at: value };
         setThumb({ at: value, released: false });
     };
     const handleMove = (at: number) => {
@@ -81,7 +81,7 @@ export function Slider({
             setThumb({ at, released: true });
             jumpTo(at);
         } else if (at !== drag.current.at) {
-            drag.current = { at };
+            drag.current.at = at;
             onChange?.(at);
         }
     };
@@ -91,6 +91,13 @@ export function Slider({
             drag.current = null;
             setThumb({ at, released: true });
             onCommit?.(at);
+        }
+    };
+    // A scroll that began on the track was never meant to move it.
+    const handleTakenOver = () => {
+        if (drag.current) {
+            handleMove(drag.current.from);
+            handleRelease();
         }
     };
 
@@ -134,7 +141,7 @@ export function Slider({
                     onSlidingStart={handleGrab}
                     onValueChange={(offset) => handleMove(min + offset)}
                     onSlidingComplete={handleRelease}
-                    onResponderTerminate={handleRelease}
+                    onResponderTerminate={handleTakenOver}
                     style={styles.track}
                 />
             </View>

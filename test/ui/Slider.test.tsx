@@ -1,5 +1,6 @@
 import CommunitySlider from '@react-native-community/slider';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Slider } from '@/components/Slider';
 
 function renderSlider(props = {}) {
@@ -31,13 +32,26 @@ test('a drag reports each new value once and commits the last', () => {
     expect(seen).toEqual({ changes: [51, 60], commits: [60] });
 });
 
-test('the thumb goes back when the value was not taken', () => {
-    renderSlider();
+test('a held thumb is left to the library, and goes back when the value was not taken', () => {
+    const handed = [];
+    const note = (_, phase) => phase !== 'mount' && handed.push(track().props.value);
+    render(
+        <Profiler id="slider" onRender={note}>
+            <Slider label="Size" value={50} />
+        </Profiler>,
+    );
     fireEvent(track(), 'slidingStart');
-    fireEvent(track(), 'valueChange', 80);
-    expect(track().props.value).toBe(80);
+    [60, 70, 80].forEach((value) => fireEvent(track(), 'valueChange', value));
     fireEvent(track(), 'slidingComplete');
-    expect(track().props.value).toBe(50);
+    expect(handed).toEqual([50, 80, 50]);
+});
+
+test('a scroll that takes the touch over puts the value back', () => {
+    const seen = renderSlider();
+    fireEvent(track(), 'slidingStart');
+    fireEvent(track(), 'valueChange', 18);
+    fireEvent(track(), 'responderTerminate');
+    expect(seen).toEqual({ changes: [18, 50], commits: [50] });
 });
 
 test('a screen reader’s step commits at once and stays in range', () => {
