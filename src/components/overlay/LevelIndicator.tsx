@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { formatPct } from '@/components/Slider';
@@ -21,9 +22,12 @@ function speakerIcon(pct: number): IconName {
 
 function Gauge() {
     const pct = useSelect('levels', ({ streams }) => streams.media.pct);
-    const fill = useAnimatedStyle(() => ({
-        transform: [{ scaleY: withTiming(pct / 100, { duration: DURATION_MS.quick }) }],
-    }));
+    const share = useSharedValue(pct / 100);
+    useEffect(
+        () => share.set(withTiming(pct / 100, { duration: DURATION_MS.quick })),
+        [pct, share],
+    );
+    const fill = useAnimatedStyle(() => ({ transform: [{ scaleY: share.get() }] }));
     return (
         <View accessible role="status" aria-label={`Media ${formatPct(pct)}`} style={styles.pill}>
             <AppText variant="value" maxFontSizeMultiplier={LARGEST_TEXT}>
