@@ -26,6 +26,14 @@ test('a new user grants all four and turns the service on, by keyboard alone', a
     await expect.poll(phone.read).toMatchObject({ serviceRunning: true, button: { size: 56 } });
 });
 
+test('with the last grant, the footer’s two buttons become one', async ({ page, phone }) => {
+    const widthOf = async (name) => (await button(page, name).boundingBox()).width;
+    await phone.reset({ denied: ['overlay'] });
+    expect([await widthOf('Skip'), await widthOf('Next')]).toEqual([169, 169]);
+    await phone.setAccess('overlay', true);
+    await expect.poll(() => widthOf('Get started')).toBe(350);
+});
+
 test('Skip leads to Home with a banner for each, and Welcome does not return', async ({
     page,
     phone,
@@ -93,5 +101,23 @@ for (const [reducedMotion, moves] of [
             pictures.add(await art.innerHTML());
         }
         expect(pictures.size > 1).toBe(moves);
+    });
+
+    test(`Home’s cards ${moves ? 'zoom in' : 'stand still under reduced motion'}`, async ({
+        page,
+        phone,
+    }) => {
+        await page.emulateMedia({ reducedMotion });
+        await page.reload();
+        await phone.reset();
+        const firstScale = await button(page, 'Get started').evaluate(async (start) => {
+            start.click();
+            await Promise.resolve();
+            const face = document.querySelector('[aria-label^=Profiles] > div');
+            return new DOMMatrix(face.style.transform).a;
+        });
+        expect(firstScale).toBeCloseTo(moves ? 0.85 : 1);
+        const face = button(page, /^Profiles/).locator('> div');
+        await expect(face).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
     });
 }
