@@ -26,6 +26,7 @@ export default function ProfileEditorScreen({
     const [askingForAlarms, setAskingForAlarms] = useState(false);
     const atFault = errors.name ? 'name' : errors.schedules && 'schedules';
 
+    const checkName = () => form.trigger('name');
     const hasSchedule = () => stores.schedules.getState().items.some(({ enabled }) => enabled);
 
     const handleSave = form.handleSubmit((draft) => {
@@ -67,7 +68,13 @@ export default function ProfileEditorScreen({
                         returnKeyType="done"
                         value={field.value}
                         error={fieldState.error?.message}
-                        onChangeText={field.onChange}
+                        onChangeText={(name) => {
+                            field.onChange(name);
+                            if (fieldState.invalid) {
+                                checkName();
+                            }
+                        }}
+                        onSubmitEditing={checkName}
                         onBlur={field.onBlur}
                     />
                 )}

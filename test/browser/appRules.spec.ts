@@ -9,6 +9,7 @@ import {
     dialog,
     expectSteps,
     heading,
+    leaveUnsaved,
     openFromHome,
     RUNNING,
     shownText,
@@ -130,8 +131,7 @@ test('a rule that changes nothing is refused, and Unchanged keeps the slider’s
     await expect(page.getByRole('alert')).toBeHidden();
     await expect(checkbox(page, 'Ring unchanged')).not.toBeChecked();
     await checkbox(page, 'Media unchanged').click();
-    await button(page, 'Back').click();
-    await button(page, 'Keep editing').click();
+    await leaveUnsaved(page, 'Keep editing');
     await button(page, 'Save').click();
     await expect(appRow(page, 'Music')).toContainText('Ring 0%');
     expect(await stored(phone, 'appRules')).toMatchObject([

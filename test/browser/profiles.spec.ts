@@ -6,6 +6,7 @@ import {
     dialog,
     expectSteps,
     heading,
+    leaveUnsaved,
     openFromHome,
     radio,
     RUNNING,
@@ -63,6 +64,15 @@ test('a refused name says why, and keeps all that was entered', async ({ page, p
     expect((await stored(phone, 'profiles')).at(-1)).toMatchObject({ name: thirty, call: 20 });
 });
 
+test('Enter checks the name at once, and typing on clears the error', async ({ page, phone }) => {
+    await openProfiles(page, phone);
+    await button(page, 'Add profile').click();
+    await byKeyboard(textbox(page, 'Name'), ...'silent', 'Enter');
+    await expect(shownText(page, DUPLICATE)).toBeVisible();
+    await textbox(page, 'Name').fill('Silent night');
+    await expect(shownText(page, DUPLICATE)).toBeHidden();
+});
+
 test('a tap activates a built-in, which can be edited but not deleted', async ({ page, phone }) => {
     await openProfiles(page, phone);
     await radio(page, 'Outdoor').click();
@@ -117,11 +127,9 @@ test('leaving asks first, but only with unsaved changes', async ({ page, phone }
     await button(page, 'Back').click();
     await button(page, 'Edit Gym').click();
     await textbox(page, 'Name').fill('Pool');
-    await button(page, 'Back').click();
-    await button(page, 'Keep editing').click();
+    await leaveUnsaved(page, 'Keep editing');
     await expect(textbox(page, 'Name')).toHaveValue('Pool');
-    await button(page, 'Back').click();
-    await button(page, 'Discard').click();
+    await leaveUnsaved(page, 'Discard');
     await expect(radio(page, 'Gym')).toBeVisible();
 });
 
@@ -177,7 +185,7 @@ test('for a while offers to turn the service on, and can be ended early', async 
     await expect(shownText(page, 'Meeting until 09:00')).toBeVisible();
 
     await button(page, 'End now').click();
-    await expect(shownText(page, 'No profile in force')).toBeVisible();
+    await expect(shownText(page, 'No profile active')).toBeVisible();
     await expectSteps(phone, { media: 5, ring: 5 });
 });
 

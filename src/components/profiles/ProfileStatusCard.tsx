@@ -16,7 +16,7 @@ export function ProfileStatusCard() {
                 strong
                 icon="sliders"
                 inverted={inForce !== null}
-                title={inForce ?? 'No profile in force'}
+                title={inForce ?? 'No profile active'}
                 description={upNext ? `Next: ${upNext}` : otherwise}
             >
                 {timed && (

@@ -27,6 +27,12 @@ export async function openFromHome(page: Page, title: string) {
     await expect(heading(page, title)).toBeVisible();
 }
 
+/** Presses Back in an editor with unsaved changes, and answers its question. */
+export async function leaveUnsaved(page: Page, answer: 'Keep editing' | 'Discard') {
+    await button(page, 'Back').click();
+    await button(dialog(page, 'Discard changes?'), answer).click();
+}
+
 export async function switchTo(phone: RemotePhone, packageName: string) {
     await phone.openApp(packageName);
     await phone.advance(APP_DEBOUNCE_MS);
