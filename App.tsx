@@ -1,8 +1,8 @@
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppNotice } from '@/components/AppNotice';
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { TapShieldProvider } from '@/components/TapShield';
 import { PaletteContext, useSystemPalette } from '@/hooks/usePalette';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { AppStack } from '@/navigation/AppStack';
@@ -21,8 +21,9 @@ export default function App({ runtime }: { runtime: Runtime }) {
                     <GestureHandlerRootView style={styles.fill}>
                         <StatusBar barStyle={barStyle} />
                         <CrashBoundary onCrash={(error) => runtime.reportCrash(error, 'screens')}>
-                            <AppStack />
-                            <AppNotice />
+                            <TapShieldProvider>
+                                <AppStack />
+                            </TapShieldProvider>
                         </CrashBoundary>
                     </GestureHandlerRootView>
                 </SafeAreaProvider>

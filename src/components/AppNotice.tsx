@@ -1,34 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelect } from '@/hooks/useRuntime';
-import { SIZE, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
+import { pageColumn } from './Page';
 import { Toast } from './Toast';
 
-/** Keeps a screen's Save button, or the ad, uncovered. */
-const FOOTER_CLEARANCE = SIZE.button + SPACE.xxl;
-
-/** The current notice, unless the panel or a window of its own is showing it. */
+/**
+ * The current notice, unless the panel or a window of its own is showing it. It takes room below
+ * a screen's content, so that it covers no control.
+ */
 export function AppNotice() {
-    const { left, right, bottom } = useSafeAreaInsets();
+    const focused = useIsFocused();
     const notice = useSelect('notice', ({ current }) => current);
     const inFront = useSelect('screen', ({ appInFront }) => appInFront);
     const panelOpen = useSelect('panel', ({ open }) => open);
-    if (!notice || !inFront || panelOpen) {
+    if (!notice || !focused || !inFront || panelOpen) {
         return null;
     }
     return (
-        <View style={[styles.place, { left, right, bottom: bottom + FOOTER_CLEARANCE }]}>
+        <View style={[pageColumn, styles.place]}>
             <Toast notice={notice} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    place: {
-        position: 'absolute',
-        flexDirection: 'row',
-        justifyContent: 'center',
-        paddingHorizontal: SPACE.gutter,
-        pointerEvents: 'box-none',
-    },
+    place: { flexDirection: 'row', justifyContent: 'center', paddingVertical: SPACE.sm },
 });

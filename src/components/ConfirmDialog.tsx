@@ -32,26 +32,30 @@ export function ConfirmDialog({
     return (
         <ModalLayer label={title} onClose={onCancel}>
             <Card flush style={styles.dialog}>
-                <ScrollView contentContainerStyle={styles.content}>
+                <ScrollView
+                    tabIndex={0}
+                    style={styles.texts}
+                    contentContainerStyle={styles.content}
+                >
                     <AppText role="heading" variant="heading">
                         {title}
                     </AppText>
                     <AppText tone="muted">{message}</AppText>
-                    <View style={styles.buttons}>
-                        <Button
-                            label={cancelLabel}
-                            variant="outlined"
-                            onPress={onCancel}
-                            style={styles.button}
-                        />
-                        <Button
-                            label={confirmLabel}
-                            variant={destructive ? 'danger' : 'solid'}
-                            onPress={onConfirm}
-                            style={styles.button}
-                        />
-                    </View>
                 </ScrollView>
+                <View style={styles.buttons}>
+                    <Button
+                        label={cancelLabel}
+                        variant="outlined"
+                        onPress={onCancel}
+                        style={styles.button}
+                    />
+                    <Button
+                        label={confirmLabel}
+                        variant={destructive ? 'danger' : 'solid'}
+                        onPress={onConfirm}
+                        style={styles.button}
+                    />
+                </View>
             </Card>
         </ModalLayer>
     );
@@ -65,7 +69,14 @@ const styles = StyleSheet.create({
         margin: 'auto',
         borderRadius: RADIUS.dialog,
     },
+    texts: { borderRadius: RADIUS.dialog },
     content: { gap: SPACE.md, padding: SPACE.gutter },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
+    buttons: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: SPACE.sm,
+        padding: SPACE.gutter,
+        paddingTop: SPACE.xs,
+    },
     button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLandscape } from '@/hooks/useLandscape';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
@@ -13,7 +13,7 @@ interface EditorScreenProps {
     guard: LeaveGuard;
     /** Why Save was refused. It stays in view, since the field at fault may not be. */
     error?: string;
-    onSave: () => void;
+    onSave: () => Promise<void>;
     /** Left out for what cannot be deleted. */
     deletion?: { title: string; message: string; onConfirm: () => void };
     children: ReactNode;
@@ -32,6 +32,16 @@ export function EditorScreen({
     // Upright, the buttons are under the thumb. Sideways there is no height to spare for them.
     const sideways = useLandscape();
 
+    const saving = useRef(false);
+
+    // Validation is asynchronous, so two presses in one batch of events would both pass it.
+    const handleSave = () => {
+        if (!saving.current) {
+            saving.current = true;
+            onSave().finally(() => (saving.current = false));
+        }
+    };
+
     const buttons = (
         <View style={styles.buttons}>
             {deletion && (
@@ -43,7 +53,7 @@ export function EditorScreen({
                     style={styles.delete}
                 />
             )}
-            <Button label="Save" compact={sideways} onPress={onSave} style={styles.save} />
+            <Button label="Save" compact={sideways} onPress={handleSave} style={styles.save} />
         </View>
     );
     const refusal = error ? <Note tone="danger" text={error} /> : null;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '@/hooks/usePalette';
+import { TapShield } from './TapShield';
 
 interface ModalLayerProps {
     label: string;
@@ -27,6 +28,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
                 style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
             />
             {children}
+            <TapShield />
         </Modal>
     );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLandscape } from '@/hooks/useLandscape';
 import { SIZE, SPACE } from '@/theme';
+import { AppNotice } from './AppNotice';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, pageColumn } from './Page';
@@ -80,6 +81,7 @@ export function Screen({
                     <View style={[pageColumn, styles.content, styles.fill]}>{children}</View>
                 )}
             </View>
+            <AppNotice />
             {footer && <View style={[pageColumn, styles.footer]}>{footer}</View>}
             {bottomBar}
         </Page>

@@ -24,7 +24,12 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
         <ModalLayer label={title} onClose={onClose}>
             <View style={[styles.sheet, { backgroundColor: card, paddingBottom: bottom }]}>
                 <View style={styles.header}>
-                    <AppText role="heading" variant="subtitle" style={styles.title}>
+                    <AppText
+                        role="heading"
+                        variant="subtitle"
+                        numberOfLines={3}
+                        style={styles.title}
+                    >
                         {title}
                     </AppText>
                     <IconButton icon="x" label="Close" onPress={onClose} />
@@ -52,6 +57,6 @@ const styles = StyleSheet.create({
         paddingStart: SPACE.xl,
         paddingEnd: SPACE.md,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     content: { gap: SPACE.md, padding: SPACE.xl, paddingTop: SPACE.sm },
 });

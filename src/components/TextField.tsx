@@ -58,7 +58,7 @@ export function TextField({
                         setFocused(false);
                         onBlur?.(event);
                     }}
-                    style={[styles.input, { color: palette.text }]}
+                    style={[TYPE.input, styles.input, { color: palette.text }]}
                 />
                 {trailing}
             </View>
@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
     },
     focused: { outlineStyle: 'solid', outlineWidth: 1 },
     input: {
-        ...TYPE.input,
         flex: 1,
         minWidth: 0,
         minHeight: SIZE.target,

@@ -2,11 +2,13 @@ import type { Ref } from 'react';
 import {
     Pressable,
     StyleSheet,
+    type GestureResponderEvent,
     type PressableProps,
     type StyleProp,
     type View,
     type ViewStyle,
 } from 'react-native';
+import { useTapShield } from '@/hooks/useTapShield';
 import { OPACITY, SIZE } from '@/theme';
 import { keyProps } from './keyProps';
 
@@ -18,6 +20,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: a role, a thumb-sized target, and pressed and disabled looks. */
 export function Touchable({ role = 'button', disabled, onPress, style, ...rest }: TouchableProps) {
+    const raiseShield = useTapShield();
+    const handlePress = (tap: GestureResponderEvent) => {
+        if (role === 'button') {
+            raiseShield?.(tap);
+        }
+        onPress?.();
+    };
     return (
         <Pressable
             // Pressable answers the space bar only as a button.
@@ -25,7 +34,7 @@ export function Touchable({ role = 'button', disabled, onPress, style, ...rest }
             {...rest}
             role={role}
             disabled={disabled}
-            onPress={() => onPress?.()}
+            onPress={handlePress}
             style={({ pressed }) => [
                 styles.target,
                 style,

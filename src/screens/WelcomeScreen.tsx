@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppNotice } from '@/components/AppNotice';
 import { GrantList } from '@/components/onboarding/GrantList';
 import { LAST_TOUR_PAGE, Tour, type TourHandle } from '@/components/onboarding/Tour';
 import { WelcomeFooter } from '@/components/onboarding/WelcomeFooter';
@@ -28,6 +29,7 @@ export default function WelcomeScreen() {
                             <RestrictedSettingsHelp />
                         </View>
                     </ScrollView>
+                    <AppNotice />
                     <WelcomeFooter onNext={page < LAST_TOUR_PAGE ? handleNext : undefined} />
                 </View>
             </View>

@@ -71,7 +71,6 @@ export function DeviceCard({ device }: { device: BtDevice }) {
                             onPress={unlessSwiped(handleDelete)}
                         />
                     }
-                    style={styles.summary}
                 >
                     {connected && (
                         <View style={styles.mark}>
@@ -93,7 +92,6 @@ export function DeviceCard({ device }: { device: BtDevice }) {
 
 const styles = StyleSheet.create({
     frame: { borderRadius: RADIUS.card },
-    summary: { paddingEnd: SPACE.sm },
     mark: { flexDirection: 'row', marginTop: 2 },
     backing: {
         flex: 1,

@@ -71,14 +71,14 @@ export const ProfileRow = memo(({ profile, schedules = [], onForAWhile }: Profil
             </ListRow>
             <View style={styles.buttons}>
                 <IconButton
-                    icon="clock"
-                    label={`${name} for a while`}
-                    onPress={() => onForAWhile(profile)}
-                />
-                <IconButton
                     icon="edit-2"
                     label={`Edit ${name}`}
                     onPress={() => navigation.navigate('ProfileEditor', { profileId: id })}
+                />
+                <IconButton
+                    icon="clock"
+                    label={`${name} for a while`}
+                    onPress={() => onForAWhile(profile)}
                 />
             </View>
         </Card>
@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'flex-end',
-        paddingEnd: SPACE.xs,
+        // The floating button rests over the end of a row.
+        paddingEnd: SPACE.lg,
     },
     choice: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.lg, paddingEnd: SPACE.xs },
     times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },

@@ -1,0 +1,48 @@
+import { expect, expectAccessible, startWith, test } from './support';
+import { button, dialog, openFromHome, radio, RUNNING, textbox } from './support/app';
+import { buttonOf } from './support/overlay';
+
+const WIDEST_NAME = 'W'.repeat(30);
+
+test('the floating button, at rest, is clear of a profile’s Edit button', async ({
+    page,
+    phone,
+}) => {
+    await startWith(phone, { settings: { serviceEnabled: true } });
+    await openFromHome(page, 'Profiles');
+    const { x, width } = await button(page, 'Edit Meeting').boundingBox();
+    expect(x + width).toBeLessThanOrEqual((await buttonOf(page).boundingBox()).x);
+    await button(page, 'Meeting for a while').click();
+    await expect(dialog(page, 'Meeting for a while')).toBeVisible();
+});
+
+test('a notice takes room of its own below the last control', async ({ page, phone }) => {
+    await startWith(phone, { settings: RUNNING });
+    await openFromHome(page, 'Floating button');
+    await button(page, 'Reset position').click();
+    await radio(page, 'Never').click();
+    const { y, height } = await radio(page, 'Never').boundingBox();
+    const notice = page.getByRole('status').filter({ hasText: 'back on the right side' });
+    expect((await notice.boundingBox()).y).toBeGreaterThanOrEqual(y + height);
+});
+
+test('the widest name at 200% text pushes no button off a sheet or a dialog', async ({
+    page,
+    phone,
+}) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await startWith(phone, { settings: RUNNING, profiles: [{ id: 'wide', name: WIDEST_NAME }] });
+    await phone.setFontScale(2);
+    await openFromHome(page, 'Profiles');
+    await radio(page, 'Normal').hover();
+    await page.mouse.wheel(0, 5000);
+    await button(page, `${WIDEST_NAME} for a while`).click();
+    await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
+    await button(page, 'Close').click();
+
+    await button(page, `Edit ${WIDEST_NAME}`).click();
+    await expect(textbox(page, 'Name')).toHaveCSS('font-size', '32px');
+    await button(page, 'Delete').click();
+    await expect(button(dialog(page, /^Delete/), 'Delete')).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
+});
