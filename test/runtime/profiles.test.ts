@@ -15,13 +15,19 @@ test.each(['Meeting', ' meeting ', 'ＭＥＥＴＩＮＧ', 'Meeting\u200B', 'CA
     (name) => expect(problemWith({ name })).toMatch(/already exists/),
 );
 
-test.each(['', '   ', '\u200B'])('"%s" is no name', (name) =>
+test.each(['', '   ', '\u200B', '\u3164', '\uFE0F', '\u0007'])('"%s" is no name', (name) =>
     expect(problemWith({ name })).toBe('Enter a name.'),
 );
 
 test.each(['a', 'e\u0301', '😴', '👍🏽', '👨‍👩‍👧‍👦', '🇳🇱', '1️⃣'])('%s counts as one character', (one) => {
     expect(problemWith({ name: one.repeat(30) })).toBeUndefined();
     expect(problemWith({ name: one.repeat(31) })).toMatch(/30 characters/);
+});
+
+test('a pasted name is saved without its control codes', () => {
+    const user = setUp();
+    user.editProfile('library', { name: '\u202EQuiet\troom\u0007\n' });
+    expect(user.stored('profiles').at(-1).name).toBe('Quiet room');
 });
 
 test('a profile may keep its own name', () => {
