@@ -63,6 +63,9 @@ export function startOn(setup) {
     return user;
 }
 
+export const isHiddenByCall = ({ inCall, steps }, { seen, output }) =>
+    inCall && steps.media !== seen[`media:${output}`];
+
 const rangeOf = (user, name) => user.app().device.audio.getSteps(name);
 
 /** Each kind of event: what it does, then how its arguments are drawn. */
@@ -109,7 +112,10 @@ const KINDS = {
     play: [(user, on) => user.setPlaying(on), fc.boolean()],
     dnd: [
         (user, on, mutesRinger, mutesMedia) =>
-            on !== user.readAudio().dnd && user.setDnd(on, { mutesRinger, mutesMedia }),
+            on !== user.readAudio().dnd &&
+            // A change by hand that a call still hides would surface at the end of it.
+            !(on && isHiddenByCall(user.readAudio(), user.state('ledger'))) &&
+            user.setDnd(on, { mutesRinger, mutesMedia }),
         oneOf(true, false, false),
         fc.boolean(),
         fc.boolean(),

@@ -1,6 +1,6 @@
 import { STREAMS } from '@/types/audio';
 import { HOME } from '../runtime/harness';
-import { AUTOMATIC, BY_HAND } from './generators';
+import { AUTOMATIC, BY_HAND, isHiddenByCall } from './generators';
 
 export function snapshot(user) {
     const audio = user.readAudio();
@@ -21,9 +21,8 @@ export function snapshot(user) {
 const slotOf = (stream, { output }) => (stream === 'media' ? `media:${output}` : stream);
 
 /** An outside change on Bluetooth, or to media in a call, is judged later. */
-const isLearning = ({ ledger, inCall, steps }) =>
-    Object.keys(ledger.unconfirmed).length > 0 ||
-    (inCall && steps.media !== ledger.seen[slotOf('media', ledger)]);
+const isLearning = (state) =>
+    Object.keys(state.ledger.unconfirmed).length > 0 || isHiddenByCall(state, state.ledger);
 
 function ceilingOf(stream, { levels, settings, output }) {
     const { max } = levels.streams[stream];

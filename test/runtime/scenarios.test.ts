@@ -129,6 +129,8 @@ const SCENARIOS = [
     ['a call', 'boost 60 → boost 60; call on → boost 0; at Tue 9:00 → c3, r0; call off → c4, r0, boost 0', during(WORK)],
     ["the earpiece's media level is nobody's change", 'mute; call on; keys media 11; keys media 0; call off → m0; unmute → m5'],
     ['a media change that outlasts the call is', 'call on; keys media 11 → m11; call off; open Quiet; home → m11'],
+    ['a mute made in a call outlasts it', 'call on; keys media 0; mute; call off; open Loud → m0'],
+    ['the last waiting level counts', 'set ring 0%; set notification 70%; pick meeting; set notification 65%; set ring 60% → n5'],
     ['the master switch', 'at Tue 9:00; open Loud; service off → m5, r5, profile none', during(WORK)],
     ['a kill and a reboot', 'open Loud; kill → m14; home → m5; open Loud; reboot → m5'],
 ];

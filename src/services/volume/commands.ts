@@ -14,18 +14,26 @@ function presentPct(turn: Turn, stream: Stream) {
     return pctFor(range.current, targetOf(turn, stream).pct, range);
 }
 
+const waitsForRinger = ({ phone }: Turn, stream: Stream) =>
+    stream === 'notification' && phone.ringerMode !== 'normal';
+
+function beginRequest(turn: Turn, stream: Stream, pct: number) {
+    const { ledger, phone } = turn;
+    // The user changes the level that they see, so a call hides it no longer.
+    if (stream === 'media' && !ledger.mediaMutedByDnd) {
+        ledger.seen = put(ledger.seen, slotOf(stream, phone.output), phone.steps.media.current);
+    }
+    turn.asked = { stream, pct, before: stateOf(turn) };
+}
+
 export function ask(turn: Turn, stream: Stream, pct: number) {
-    const before = stateOf(turn);
     turn.manual = true;
+    beginRequest(turn, stream, pct);
     setByHand(turn, stream, pct);
-    if (stream === 'notification' && turn.phone.ringerMode !== 'normal') {
-        turn.refusal = {
-            stream,
-            pct,
-            obstacle: turn.ledger.dnd === 'theirs' ? 'dnd' : 'ringerOff',
-        };
-    } else {
-        turn.asked = { stream, pct, before };
+    if (waitsForRinger(turn, stream)) {
+        const obstacle = turn.ledger.dnd === 'theirs' ? 'dnd' : 'ringerOff';
+        turn.refusal = { stream, pct, obstacle };
+        turn.asked = null;
     }
 }
 
@@ -36,7 +44,7 @@ function rememberBeforeLowest(turn: Turn, stream: Stream) {
 function set(turn: Turn, stream: Stream, pct: number) {
     const range = turn.phone.steps[stream];
     const steps = toSteps(pct, range);
-    const { refusal } = turn;
+    const refusal = waitsForRinger(turn, stream) ? null : turn.refusal;
     // A drag passes many percents within one step, and the phone has just refused this one.
     if (
         refusal?.stream === stream &&
@@ -84,7 +92,7 @@ function toggleMediaMute(turn: Turn) {
         return;
     }
     learnUnconfirmed(turn, 'media');
-    turn.asked = { stream: 'media', pct: 0, before: stateOf(turn) };
+    beginRequest(turn, 'media', 0);
     turn.mute = { muted: true, restoreMedia: presentPct(turn, 'media') };
     ledger.mutedOn = phone.output;
     forgetObstacle(turn, 'media');

@@ -84,9 +84,6 @@ export function planWrites(turn: Turn): Write[] {
             const pct = pctFor(steps, target.pct, phone.steps[stream]);
             if (byHand && followsRinger(stream)) {
                 ledger.ringerRequest = { stream, pct };
-            } else if (byHand && stream === 'media' && !ledger.mediaMutedByDnd) {
-                // Or after a kill, a call would go on hiding the level that the user is changing.
-                ledger.seen = put(ledger.seen, slotOf(stream, output), from);
             }
             writes.push({ stream, output, from, steps, pct, reason });
         }
