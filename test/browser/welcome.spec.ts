@@ -67,7 +67,7 @@ test('Next turns the pages, which survive rotation, and Set up asks for what is 
     }
     await page.setViewportSize({ width: 844, height: 390 });
     await expect
-        .poll(async () => (await heading(page, 'Set it once').boundingBox()).width)
+        .poll(async () => (await heading(page, 'Set it once').boundingBox())?.width)
         .toBeLessThan(330);
     await expect(heading(page, 'Set it once')).toBeInViewport({ ratio: 1 });
     await button(page, 'Set up').click();

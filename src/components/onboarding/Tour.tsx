@@ -1,5 +1,11 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+    type NativeScrollEvent,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Title } from '@/components/Title';
@@ -12,6 +18,8 @@ import { PanelArt } from './PanelArt';
 
 /** Breaks each text into two even lines. */
 const TEXT_WIDTH = 272;
+
+const PAGE_ROUNDING = 0.05;
 
 const PAGES = [
     {
@@ -55,6 +63,14 @@ export function Tour({ page, onPageChange, ref }: TourProps) {
         turnTo: (index) => pager.current?.scrollTo({ x: index * width, animated }),
     }));
 
+    const handleScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
+        // A rotation scrolls too, while the pages are not yet as wide as the pager.
+        const pagesAcross = contentSize.width / layoutMeasurement.width;
+        if (Math.abs(pagesAcross - PAGES.length) < PAGE_ROUNDING) {
+            onPageChange(Math.round(contentOffset.x / layoutMeasurement.width));
+        }
+    };
+
     return (
         <View
             style={styles.tour}
@@ -72,9 +88,7 @@ export function Tour({ page, onPageChange, ref }: TourProps) {
                     pager.current?.scrollTo({ x: page * width, animated: false })
                 }
                 scrollEventThrottle={32}
-                onScroll={({ nativeEvent }) =>
-                    onPageChange(Math.round(nativeEvent.contentOffset.x / Math.max(width, 1)))
-                }
+                onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
             >
                 {width > 0 &&
                     PAGES.map(({ Art, title, text }, index) => (
