@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -26,12 +26,13 @@ export function ConfirmDialog({
     onConfirm,
     onCancel,
 }: ConfirmDialogProps) {
+    const maxWidth = SIZE.dialog * useWindowDimensions().fontScale;
     if (!visible) {
         return null;
     }
     return (
         <ModalLayer label={title} onClose={onCancel}>
-            <Card flush style={styles.dialog}>
+            <Card flush style={[styles.dialog, { maxWidth }]}>
                 <ScrollView
                     tabIndex={0}
                     style={styles.texts}
@@ -64,7 +65,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
     dialog: {
         width: '88%',
-        maxWidth: SIZE.dialog,
         maxHeight: '85%',
         margin: 'auto',
         borderRadius: RADIUS.dialog,

@@ -13,8 +13,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
+    // With no control in it, a keyboard needs something else by which to scroll it.
+    const tabIndex = children ? undefined : 0;
     return (
-        <View style={styles.frame}>
+        <View tabIndex={tabIndex} style={styles.frame}>
             <Icon name={icon} size={ICON.empty} tone="muted" />
             <View style={styles.texts}>
                 <AppText variant="subtitle" centered>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCramped } from '@/hooks/useCramped';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SIZE, SPACE } from '@/theme';
@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 export function Toast({ notice: { icon, text, action } }: { notice: Notice }) {
     const { accent, outline } = usePalette();
     const cramped = useCramped();
+    const maxWidth = SIZE.dialog * useWindowDimensions().fontScale;
     return (
         <View
             role="status"
@@ -19,7 +20,7 @@ export function Toast({ notice: { icon, text, action } }: { notice: Notice }) {
             style={[
                 styles.toast,
                 cramped && styles.stacked,
-                { backgroundColor: accent, borderColor: outline },
+                { maxWidth, backgroundColor: accent, borderColor: outline },
             ]}
         >
             {!cramped && <Icon name={icon} tone="onAccent" />}
@@ -43,7 +44,6 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACE.md,
-        maxWidth: SIZE.dialog,
         minHeight: SIZE.target,
         paddingHorizontal: SPACE.lg,
         borderRadius: RADIUS.card,

@@ -46,3 +46,19 @@ test('the widest name at 200% text pushes no button off a sheet or a dialog', as
     await expect(button(dialog(page, /^Delete/), 'Delete')).toBeInViewport({ ratio: 1 });
     await expectAccessible(page);
 });
+
+test('sideways at 200% text, a notice and a dialog use the width', async ({ page, phone }) => {
+    await page.setViewportSize({ width: 740, height: 360 });
+    await startWith(phone, { settings: RUNNING }, { denied: ['dnd'] });
+    await phone.setFontScale(2);
+    await openFromHome(page, 'Profiles');
+    await button(page, 'Add profile').click();
+    await textbox(page, 'Name').fill('Gym');
+    await button(page, 'Back').click();
+    await expect(page.getByText('has not been saved')).toBeInViewport({ ratio: 1 });
+    await button(page, 'Discard').click();
+
+    await radio(page, 'Silent').click();
+    const notice = page.getByRole('status').filter({ hasText: 'Using vibrate' });
+    expect((await notice.boundingBox()).height).toBeLessThan(140);
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createRuntime } from '@/services/createRuntime';
 import App from '../../App';
@@ -13,7 +13,7 @@ jest.mock(
 );
 jest.setTimeout(60_000);
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function open(title, alter = () => ({})) {
     const phone = createPhone({
