@@ -1,17 +1,16 @@
 import { DEFAULT_BRIGHTNESS_PCT } from '../../phone/state';
 import { usePhoneValue } from '../usePhone';
 
-const DARKEST = 0.55;
+const BLACK_PER_PCT = 0.45 / DEFAULT_BRIGHTNESS_PCT;
 // A page cannot shine brighter than the monitor, and going further would wash its greys out.
-const BRIGHTEST = 1.06;
+const WHITE_PER_PCT = 0.06 / (100 - DEFAULT_BRIGHTNESS_PCT);
 
-/** At the phone's starting brightness the screen shows its true colours. */
+/** At the starting brightness the screen shows its true colours. A filter would cost frames. */
 export function Backlight() {
     const offset = usePhoneValue(({ state }) => state.brightness.pct - DEFAULT_BRIGHTNESS_PCT);
-    const perPct =
+    const style =
         offset < 0
-            ? (1 - DARKEST) / DEFAULT_BRIGHTNESS_PCT
-            : (BRIGHTEST - 1) / (100 - DEFAULT_BRIGHTNESS_PCT);
-    const style = { backdropFilter: `brightness(${1 + offset * perPct})` };
+            ? { background: 'black', opacity: -offset * BLACK_PER_PCT }
+            : { background: 'white', opacity: offset * WHITE_PER_PCT };
     return offset === 0 ? null : <div className="backlight" style={style} />;
 }

@@ -72,6 +72,7 @@
 }
 
 .backlight {
+    will-change: opacity;
     position: absolute;
     z-index: 4;
     inset: 0;

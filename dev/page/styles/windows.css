@@ -50,6 +50,7 @@
     z-index: 2;
     background: #000;
     pointer-events: none;
+    will-change: opacity;
 }
 
 .overlay-window {
