@@ -77,3 +77,13 @@
     color: var(--muted);
     font-family: Inter-Medium, sans-serif;
 }
+
+/* The web slider keeps a touch even once the page scrolls, so it must not do both. */
+[role='slider'] {
+    touch-action: none;
+}
+
+/* Android does not draw an app that is behind another. */
+.app-window.unseen {
+    content-visibility: hidden;
+}
