@@ -1,18 +1,19 @@
 import { useRef, useState } from 'react';
 import { useDrawPace } from '@/hooks/overlay/useDrawPace';
-import { RowFace, type RowFaceProps } from './RowFace';
+import { FigureContext, RowFace, type RowFaceProps } from './RowFace';
 
-interface LevelRowProps extends Omit<RowFaceProps, 'dragged' | 'tooSoon' | 'onCommit'> {
+interface LevelRowProps extends Omit<RowFaceProps, 'dragged' | 'moving' | 'onCommit'> {
     /** A value that the phone is already at is only shown, and is sent if the drag ends there. */
     isPresentStep?: (value: number) => boolean;
 }
 
-/** The thumb and the phone follow every move of a drag. The rest of the row is drawn less often. */
+/** The thumb and the phone follow every move, the figure some, and the rest of the row a pause. */
 export function LevelRow({ value, isPresentStep, onChange, ...face }: LevelRowProps) {
     const [dragged, setDragged] = useState(false);
     const [previewed, setPreviewed] = useState<number | null>(null);
     const unsent = useRef(false);
-    const { tooSoon, noteMove } = useDrawPace();
+    const shown = previewed ?? value;
+    const { moving, paced, noteMove, noteRest } = useDrawPace(shown);
 
     const handleMove = (at: number) => {
         unsent.current = isPresentStep?.(at) ?? false;
@@ -24,6 +25,7 @@ export function LevelRow({ value, isPresentStep, onChange, ...face }: LevelRowPr
         }
     };
     const handleRelease = (at: number) => {
+        noteRest();
         setDragged(false);
         setPreviewed(null);
         if (unsent.current) {
@@ -33,13 +35,15 @@ export function LevelRow({ value, isPresentStep, onChange, ...face }: LevelRowPr
     };
 
     return (
-        <RowFace
-            {...face}
-            value={previewed ?? value}
-            tooSoon={tooSoon}
-            dragged={dragged}
-            onChange={handleMove}
-            onCommit={handleRelease}
-        />
+        <FigureContext value={paced}>
+            <RowFace
+                {...face}
+                value={shown}
+                moving={moving}
+                dragged={dragged}
+                onChange={handleMove}
+                onCommit={handleRelease}
+            />
+        </FigureContext>
     );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -39,11 +39,16 @@ export interface RowFaceProps {
     mendedBy?: Access;
     dragged: boolean;
     /** A new value alone is not worth drawing yet. */
-    tooSoon: boolean;
+    moving: boolean;
     onChange: (value: number) => void;
     onCommit: (value: number) => void;
     onStep: (direction: Direction) => void;
 }
+
+/** The number beside the slider, which can change without the row being drawn again. */
+export const FigureContext = createContext(0);
+
+const Figure = ({ format }: { format: (value: number) => string }) => format(use(FigureContext));
 
 /** Where a scale that runs below 0 crosses it. */
 function ZeroMark({ min }: { min: number }) {
@@ -90,7 +95,7 @@ function RowFaceView({
             tone={boosted && value > 0 ? 'boost' : 'text'}
             style={[styles.figure, !captioned && { width: VALUE_WIDTH * fontScale }]}
         >
-            {format(value)}
+            <Figure format={format} />
         </AppText>
     );
     const caption = (
@@ -140,10 +145,10 @@ function RowFaceView({
 /** Within one drag, the handlers that it began with still serve. */
 const looksTheSame = (
     before: RowFaceProps,
-    { lead, value, tooSoon, onChange, onCommit, onStep, ...looks }: RowFaceProps,
+    { lead, value, moving, onChange, onCommit, onStep, ...looks }: RowFaceProps,
 ) =>
     looks.dragged &&
-    (tooSoon || value === before.value) &&
+    (moving || value === before.value) &&
     matchesFields(before, looks) &&
     matchesFields(before.lead.props, lead.props);
 

@@ -4,21 +4,26 @@ import { isRecent } from '@/utils/isRecent';
 // Nobody reads a number that changes faster than this.
 const PACE_MS = 100;
 
-/** `tooSoon` is true for the moves of a drag that need no drawing, and false once it pauses. */
-export function useDrawPace() {
-    const [tooSoon, setTooSoon] = useState(false);
-    const drawnAt = useRef(0);
+/** `paced` follows `value` ten times a second while a finger is `moving`, and at once otherwise. */
+export function useDrawPace(value: number) {
+    const [beat, setBeat] = useState<number | null>(null);
+    const [drawn, setDrawn] = useState({ beat, value });
     const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
     useEffect(() => () => clearTimeout(pause.current), []);
-
-    function noteMove() {
-        const now = Date.now();
-        const skip = isRecent(drawnAt.current, now, PACE_MS);
-        drawnAt.current = skip ? drawnAt.current : now;
-        setTooSoon(skip);
-        clearTimeout(pause.current);
-        pause.current = setTimeout(() => setTooSoon(false), PACE_MS);
+    if (drawn.beat !== beat) {
+        setDrawn({ beat, value });
     }
 
-    return { tooSoon, noteMove };
+    const noteRest = () => setBeat(null);
+    function noteMove() {
+        const now = Date.now();
+        if (!isRecent(beat, now, PACE_MS)) {
+            setBeat(now);
+        }
+        clearTimeout(pause.current);
+        pause.current = setTimeout(noteRest, PACE_MS);
+    }
+
+    const moving = beat !== null;
+    return { moving, paced: moving ? drawn.value : value, noteMove, noteRest };
 }
