@@ -72,7 +72,7 @@ const rangeOf = (user, name) => user.app().device.audio.getSteps(name);
 const KINDS = {
     set: [(user, name, to) => user.set(name, to), stream, pct],
     nudge: [
-        (user, name, by) => user.use(({ volume }) => volume.nudge(name, by)),
+        (user, name, by) => user.inApp(({ volume }) => volume.nudge(name, by)),
         stream,
         oneOf(1, -1),
     ],
@@ -85,21 +85,21 @@ const KINDS = {
     ],
     pick: [(user, id) => user.pick(id), profileId],
     pickFor: [
-        (user, id, minutes) => user.use(({ profiles }) => profiles.pickFor(id, minutes)),
+        (user, id, minutes) => user.inApp(({ profiles }) => profiles.pickFor(id, minutes)),
         profileId,
         oneOf(30, 60, 120),
     ],
-    boost: [(user, to) => user.use(({ boost }) => boost.set(to)), pct],
+    boost: [(user, to) => user.inApp(({ boost }) => boost.set(to)), pct],
     lock: [
-        (user, name, on) => user.use(({ guard }) => guard.setLocked(name, on)),
+        (user, name, on) => user.inApp(({ guard }) => guard.setLocked(name, on)),
         stream,
         fc.boolean(),
     ],
     limit: [
-        (user, headphoneLimitPct) => user.use((app) => app.changeSettings({ headphoneLimitPct })),
+        (user, headphoneLimitPct) => user.inApp((app) => app.changeSettings({ headphoneLimitPct })),
         oneOf(null, 20, 50, 75),
     ],
-    undo: [(user) => user.use(({ history }) => history.undoLatest())],
+    undo: [(user) => user.inApp(({ history }) => history.undoLatest())],
     open: [(user, app) => user.open(app), oneOf(LOUD, QUIET, RINGING, HOME)],
     route: [(user, output) => user.routeTo(output), oneOf(...OUTPUTS)],
     wait: [(user, ms) => user.advance(ms), oneOf(500, 9000, 1_800_000)],

@@ -94,7 +94,7 @@ test('automatic events leave no residue', () =>
     holds(phones, events(...AUTOMATIC, 'pickFor', 'limit'), (setup, history) => {
         const [busy, idle] = [startOn(setup), startOn({ ...setup, schedules: [] })];
         history.forEach((event) => perform(busy, event));
-        busy.use(({ stores }) => stores.schedules.setState({ items: [] }));
+        busy.inApp(({ stores }) => stores.schedules.setState({ items: [] }));
         [
             ['limit', null],
             ['call', false],

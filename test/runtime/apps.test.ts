@@ -31,7 +31,7 @@ test.each(['keyboard', 'shade'])('the %s is no app change', (kind) => {
 test('our overlay is no app change, but our own screens are', () => {
     const user = setUp();
     user.open(LOUD);
-    user.use(({ stores }) => stores.panel.setState({ open: true }));
+    user.inApp(({ stores }) => stores.panel.setState({ open: true }));
     user.advance(1000);
     expect(user.steps().media).toBe(14);
     user.open(OWN_PACKAGE);

@@ -113,8 +113,8 @@ test('without the permission nothing is remembered, until it is granted', async 
 test('deleting the device in use changes no sound, and can be undone', () => {
     const user = withCar();
     user.routeTo(CAR);
-    user.use(({ bluetooth }) => bluetooth.forget(CAR));
+    user.inApp(({ bluetooth }) => bluetooth.forget(CAR));
     expect([user.memory(CAR), user.steps().media]).toEqual([undefined, 9]);
-    user.use(() => user.state('notice').current.action.run());
+    user.inApp(() => user.state('notice').current.action.run());
     expect(user.memory(CAR).media).toBe(60);
 });

@@ -1,7 +1,7 @@
 import { BUDS, setUp } from './harness';
 
 describe('boost', () => {
-    const boost = (user, pct) => user.use((app) => app.boost.set(pct));
+    const boost = (user, pct) => user.inApp((app) => app.boost.set(pct));
     const live = (user) => user.read().boostPct;
 
     test('the default applies on the speaker alone, while the service runs', () => {
@@ -18,7 +18,7 @@ describe('boost', () => {
     test('a new default is heard at once, for one storage write', () => {
         const user = setUp();
         const { storageWrites } = user.read();
-        user.use((app) => app.changeSettings({ boostPct: 30 }));
+        user.inApp((app) => app.changeSettings({ boostPct: 30 }));
         expect(user.read()).toMatchObject({ boostPct: 30, storageWrites: storageWrites + 1 });
     });
 
@@ -53,7 +53,7 @@ describe('the dimmer', () => {
     async function dimmed(prepare = () => {}) {
         const user = setUp();
         prepare(user);
-        user.use(({ brightness }) => brightness.set(-80));
+        user.inApp(({ brightness }) => brightness.set(-80));
         await user.flush();
         return user;
     }
@@ -62,7 +62,7 @@ describe('the dimmer', () => {
         const user = await dimmed();
         user.killApp();
         expect(user.read()).toMatchObject({ brightnessPct: 0, dimAlpha: 0.8 });
-        user.use((app) => app.changeSettings({ dimFloorPct: 30 }));
+        user.inApp((app) => app.changeSettings({ dimFloorPct: 30 }));
         expect(user.read().dimAlpha).toBe(0.3);
     });
 

@@ -69,7 +69,7 @@ describe('the offer of a lock', () => {
         const user = setUp();
         expect(fight(user, 1)).toBeNull();
         expect(fight(user, 1)).toBe('media');
-        user.use(({ guard }) => guard.acceptOffer());
+        user.inApp(({ guard }) => guard.acceptOffer());
         user.advance(2000);
         expect([user.steps().media, user.state('lockOffer').stream]).toEqual([9, null]);
     });
@@ -77,7 +77,7 @@ describe('the offer of a lock', () => {
     test('comes once', () => {
         const user = setUp();
         fight(user, 2);
-        user.use(({ guard }) => guard.declineOffer());
+        user.inApp(({ guard }) => guard.declineOffer());
         user.reboot();
         expect(fight(user, 3)).toBeNull();
     });
@@ -103,7 +103,7 @@ describe('the headphone limit', () => {
         user.set('media', 100);
         expect(user.steps().media).toBe(15);
         user.routeTo(CAR);
-        user.use(({ boost }) => boost.set(50));
+        user.inApp(({ boost }) => boost.set(50));
         expect([user.read().boostPct, user.state('boost').blockedBy]).toEqual([0, 'limit']);
     });
 });

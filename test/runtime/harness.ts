@@ -68,7 +68,7 @@ export function setUp({ settings = {}, ...records } = {}, options = {}) {
         ...options,
     });
 
-    function use(act) {
+    function inApp(act) {
         act(phone.app());
         phone.settle();
     }
@@ -78,17 +78,17 @@ export function setUp({ settings = {}, ...records } = {}, options = {}) {
     return {
         ...phone,
         writes,
-        use,
+        inApp,
         state,
         stored,
         steps: () => phone.readAudio().steps,
         shown: (stream) => state('levels').streams[stream],
         notice: () => state('notice').current?.text,
         memory: (address) => stored('btDevices').find((device) => device.address === address),
-        set: (stream, pct) => use(({ volume }) => volume.set(stream, pct)),
-        toggleMute: (stream = 'media') => use(({ volume }) => volume.toggleMute(stream)),
-        pick: (id) => use(({ profiles }) => profiles.pick(id)),
-        setService: (on) => use(({ masterSwitch }) => masterSwitch.setEnabled(on)),
+        set: (stream, pct) => inApp(({ volume }) => volume.set(stream, pct)),
+        toggleMute: (stream = 'media') => inApp(({ volume }) => volume.toggleMute(stream)),
+        pick: (id) => inApp(({ profiles }) => profiles.pick(id)),
+        setService: (on) => inApp(({ masterSwitch }) => masterSwitch.setEnabled(on)),
         open(packageName) {
             phone.openApp(packageName);
             phone.advance(300);
@@ -107,7 +107,7 @@ export function setUp({ settings = {}, ...records } = {}, options = {}) {
         editProfile(id, change) {
             const profile = state('profiles').items.find((item) => item.id === id);
             const schedules = state('schedules').items.filter((item) => item.profileId === id);
-            use(({ profiles }) => profiles.save(id, { ...profile, schedules, ...change }));
+            inApp(({ profiles }) => profiles.save(id, { ...profile, schedules, ...change }));
         },
         /** Lets the device's promises settle. */
         async flush() {

@@ -24,7 +24,7 @@ test('the last 100 are kept, until cleared', () => {
         [LOUD, HOME].forEach((app) => user.open(app));
     }
     expect(changes(user)).toHaveLength(100);
-    user.use(({ history }) => history.clear());
+    user.inApp(({ history }) => history.clear());
     expect(changes(user)).toEqual([]);
 });
 
@@ -32,7 +32,7 @@ test('undo puts back all that the latest event changed, once', () => {
     const user = setUp({ schedules: [WORK] });
     const before = user.steps();
     user.at('Tue 9:00');
-    user.use(({ history }) => history.undoLatest());
+    user.inApp(({ history }) => history.undoLatest());
     user.advance(120_000);
     expect(user.steps()).toEqual(before);
     expect(undoable(user)).toEqual([]);

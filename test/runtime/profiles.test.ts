@@ -41,7 +41,7 @@ test('a schedule needs a day and a length', () => {
 
 test('deleting a profile deletes its schedules, and built-ins stay', () => {
     const user = setUp({ schedules: [WORK, schedule('library', '12:00', '13:00')] });
-    user.use(({ profiles }) => ['library', 'meeting'].forEach((id) => profiles.remove(id)));
+    user.inApp(({ profiles }) => ['library', 'meeting'].forEach((id) => profiles.remove(id)));
     expect(user.stored('profiles')).toEqual(BUILT_IN_PROFILES);
     expect(user.stored('schedules')).toEqual([WORK]);
 });

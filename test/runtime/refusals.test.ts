@@ -53,7 +53,7 @@ describe('under Do Not Disturb', () => {
 test('Silent asks for access from its notice, and goes silent once it has it', () => {
     const user = setUp({}, { denied: ['dnd'] });
     user.pick('silent');
-    user.use(() => user.state('notice').current.action.run());
+    user.inApp(() => user.state('notice').current.action.run());
     expect(user.read().settingsPage).toBe('dnd');
     user.setAccess('dnd', true);
     expect(user.readAudio().ringerMode).toBe('silent');

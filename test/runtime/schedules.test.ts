@@ -3,7 +3,7 @@ import { HOME, NIGHT, schedule, setUp, WORK } from './harness';
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const inForce = (user) => user.state('settings').activeProfileId;
-const pickFor = (user, id, minutes) => user.use(({ profiles }) => profiles.pickFor(id, minutes));
+const pickFor = (user, id, minutes) => user.inApp(({ profiles }) => profiles.pickFor(id, minutes));
 
 test('a window that ends while the phone sleeps has ended by first use, even with late alarms', () => {
     const user = setUp({ schedules: [NIGHT] }, { denied: ['exactAlarm'] });
@@ -136,7 +136,7 @@ describe('a profile for a while', () => {
     test('can be ended early', () => {
         const user = setUp();
         pickFor(user, 'meeting', 120);
-        user.use(({ profiles }) => profiles.endTimed());
+        user.inApp(({ profiles }) => profiles.endTimed());
         expect([inForce(user), user.steps().media]).toEqual([null, 5]);
     });
 });

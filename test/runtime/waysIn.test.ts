@@ -92,7 +92,7 @@ describe('shake', () => {
     });
 
     test.each([
-        ['the feature', (user) => user.use((app) => app.changeSettings({ shakeEnabled: false }))],
+        ['the feature', (user) => user.inApp((app) => app.changeSettings({ shakeEnabled: false }))],
         ['the service', (user) => user.setService(false)],
         ['the screen', (user) => user.setScreen(false)],
     ])('the sensor is off when %s is', (_, turnOff) => {
