@@ -13,8 +13,6 @@ export interface WindowReading extends Frame {
     visible: boolean;
 }
 
-export type PhoneReading = ReturnType<typeof readPhone>;
-
 export const readAudio = ({ state: { sound, counts }, process }: System) => ({
     steps: mapStreams((stream) => levelOf(sound, stream)),
     ringerMode: sound.ringerMode,
