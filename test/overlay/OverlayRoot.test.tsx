@@ -15,7 +15,7 @@ function mount(surface) {
             <OverlayRoot runtime={phone.app()} surface={surface} />
         </Profiler>,
     );
-    const openPanel = () => act(() => phone.use(({ overlays }) => overlays.openPanel()));
+    const openPanel = () => act(() => phone.inApp(({ overlays }) => overlays.openPanel()));
     return { phone, onRender, openPanel };
 }
 

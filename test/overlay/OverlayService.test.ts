@@ -6,7 +6,7 @@ function idlePhone(records) {
     phone.advance(1000);
     return {
         ...phone,
-        openPanel: () => phone.use(({ overlays }) => overlays.openPanel()),
+        openPanel: () => phone.inApp(({ overlays }) => overlays.openPanel()),
         showing: () =>
             Object.entries(phone.read().windows).flatMap(([id, { shown }]) => (shown ? id : [])),
     };
@@ -60,7 +60,7 @@ describe('the host', () => {
         'wakes to draw %j',
         (change) => {
             const phone = idlePhone();
-            phone.use(({ changeSettings }) => changeSettings(change));
+            phone.inApp(({ changeSettings }) => changeSettings(change));
             expect(phone.read().hostAwake).toBe(true);
         },
     );
@@ -101,7 +101,7 @@ describe('the panel', () => {
 
 test('strips switched on later still lie under the button', () => {
     const phone = idlePhone();
-    phone.use(({ changeSettings }) => changeSettings({ edgeEnabled: true, edgeSide: 'both' }));
+    phone.inApp(({ changeSettings }) => changeSettings({ edgeEnabled: true, edgeSide: 'both' }));
     expect(phone.showing()).toEqual(['edgeLeft', 'edgeRight', 'button']);
 });
 
@@ -120,6 +120,6 @@ test.each([
 ])('whether a notice has its own window %s', (_, prepare, shown) => {
     const phone = idlePhone();
     prepare(phone);
-    phone.use(({ notices }) => notices.show({ icon: 'check', text: 'Done' }));
+    phone.inApp(({ notices }) => notices.show({ icon: 'check', text: 'Done' }));
     expect(phone.showing().includes('notice')).toBe(shown);
 });
