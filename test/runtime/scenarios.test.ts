@@ -99,6 +99,7 @@ const SCENARIOS = [
     ['mute follows the output', 'set media 100%; mute; to buds → m0; unmute → m5; to speaker → m15'],
     ['up ends mute', 'mute; up → m1; mute → m0; unmute → m1'],
     ['down keeps mute', 'mute; down → m0; unmute → m5'],
+    ['a 0 from outside keeps mute', 'to buds; mute; keys media 1; keys media 0; wait 500; unmute → m5'],
     ['keys end mute', 'mute; keys media 3; open Loud → m14'],
     ['mute outlasts a window', 'at Tue 22:00 → m0, silent; mute; at Wed 6:00 → m0; unmute → m5', during(NIGHT)],
     ['the other mute icons', 'set alarm 40%; mute alarm → a1; unmute alarm → a3; set ring 10%; mute ring → r0; unmute ring → r1'],

@@ -36,6 +36,9 @@ function judge(turn: Turn, change: OutsideChange) {
     const { arrival } = ledger;
     turn.outside.push(change);
     ledger.unconfirmed = put(ledger.unconfirmed, slot, undefined);
+    if (stream === 'media' && to === 0 && turn.mute.muted) {
+        return;
+    }
 
     const announced =
         stream === 'media' &&
