@@ -52,14 +52,14 @@ test('a drag renders only its own row', () => {
     expect(controls).not.toHaveBeenCalled();
 });
 
-test('moves within one step are shown, but saved only on release', () => {
+test('moves within one step are shown, but saved only on release', async () => {
     const { phone, openPanel } = mount('panel');
     openPanel();
     const { storageWrites } = phone.read();
     const thumb = screen.getByLabelText('Media volume').find(({ props }) => props.onSlidingStart);
     act(() => thumb.props.onSlidingStart());
     [32, 31, 30].forEach((pct) => act(() => thumb.props.onValueChange(pct)));
-    expect(screen.getByText('30%', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(await screen.findByText('30%', { includeHiddenElements: true })).toBeOnTheScreen();
     expect(phone.read().storageWrites).toBe(storageWrites);
     act(() => thumb.props.onSlidingComplete());
     expect(phone.shown('media').pct).toBe(30);
