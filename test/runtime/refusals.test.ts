@@ -37,6 +37,20 @@ describe('under Do Not Disturb', () => {
         expect(user.readAudio().ringerMode).toBe('vibrate');
     });
 
+    test('an old level that it uncovers does not end a mute', () => {
+        const user = setUp();
+        user.setCall(true);
+        user.routeTo('wired');
+        user.setSteps('media', 15);
+        user.routeTo('speaker');
+        user.setCall(false);
+        user.toggleMute();
+        user.setDnd(true, { mutesMedia: true });
+        user.routeTo('wired');
+        user.setDnd(false);
+        expect(user.shown('media')).toMatchObject({ steps: 0, muted: true });
+    });
+
     test('the zeros that it causes are not learned', () => {
         const user = setUp();
         user.setDnd(true, { mutesMedia: true, mutesRinger: true });

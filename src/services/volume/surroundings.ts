@@ -40,10 +40,18 @@ function followDnd(turn: Turn) {
         ledger.output !== phone.output && !ledger.seen[slotOf('media', ledger.output ?? SPEAKER)];
     const fellSilentWithIt =
         (switched || movedUnheard) && (ledger.sent[slot] ?? ledger.seen[slot]) !== 0;
+    const { current } = phone.steps.media;
+    // The level that it uncovers may be an old one, and must not end a mute.
+    if (
+        ledger.mediaMutedByDnd &&
+        current > 0 &&
+        turn.mute.muted &&
+        ledger.output === phone.output
+    ) {
+        ledger.seen = put(ledger.seen, slot, current);
+    }
     ledger.mediaMutedByDnd =
-        phone.dnd &&
-        phone.steps.media.current === 0 &&
-        (ledger.mediaMutedByDnd || fellSilentWithIt);
+        phone.dnd && current === 0 && (ledger.mediaMutedByDnd || fellSilentWithIt);
 }
 
 /** A Bluetooth output's memory starts as the level it is first found at. */
