@@ -94,8 +94,10 @@ test.describe('on a touch screen', () => {
 
     test('a double tap opens the panel and moves no slider', async ({ page, phone }) => {
         await page.clock.install();
+        // The page's real-time ticker was started on the real clock, and only that one can stop it.
+        await page.reload();
         await startOverMusic(phone);
-        await buttonOf(page).waitFor();
+        await buttonOf(page).tap({ trial: true });
         await page.clock.pauseAt(Date.now() + 60_000);
         await page.touchscreen.tap(345, CENTRE.y);
         await page.clock.runFor(200);
