@@ -12,7 +12,10 @@ function setUp(apiLevel = 36) {
     const access = { isGranted: jest.fn(() => true), onChange: accessChanges.subscribe };
     const { route, bluetooth } = createOutputs(Outputs, access);
     const polls = new Set();
-    const clock = { after: jest.fn(), every: (_ms, run) => polls.add(run) && (() => polls.delete(run)) };
+    const clock = {
+        after: jest.fn(),
+        every: (_ms, run) => polls.add(run) && (() => polls.delete(run)),
+    };
     const audio = createAudio({ streams: Streams, boost: Boost, route, clock, apiLevel });
 
     function connect(...devices) {

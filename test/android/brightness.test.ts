@@ -6,7 +6,10 @@ const PERCENTAGES = Array.from({ length: 101 }, (_, pct) => pct);
 
 function setUp(stored = new Map()) {
     const { Backlight } = createNativeModules();
-    const storage = { getString: (key) => stored.get(key), set: (key, text) => stored.set(key, text) };
+    const storage = {
+        getString: (key) => stored.get(key),
+        set: (key, text) => stored.set(key, text),
+    };
     return { Backlight, open: (apiLevel = 36) => createBrightness(Backlight, storage, apiLevel) };
 }
 

@@ -12,7 +12,9 @@ const specs = generateSpecs();
 
 const problemsIn = (files) => [
     ...checkModules(files, specs),
-    ...[checkClasses, checkResources, checkSharedStrings, checkTargetSdk, checkTheme].flatMap((check) => check(files)),
+    ...[checkClasses, checkResources, checkSharedStrings, checkTargetSdk, checkTheme].flatMap(
+        (check) => check(files),
+    ),
 ];
 
 const MANIFEST = 'main/AndroidManifest.xml';

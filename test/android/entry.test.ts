@@ -5,7 +5,8 @@ import { createNativeModules, settle } from './nativeModules';
 jest.setTimeout(300_000);
 
 const ROOT = path.resolve(__dirname, '../..');
-const DRAWING = /^(App\.tsx|src.(OverlayRoot|navigation|screens|components|hooks)|.*@react-navigation)/;
+const DRAWING =
+    /^(App\.tsx|src.(OverlayRoot|navigation|screens|components|hooks)|.*@react-navigation)/;
 const APP_SCREENS = /^(App\.tsx|src.(navigation|screens)|.*@react-navigation)/;
 
 const loaded = (pattern) =>
@@ -39,7 +40,9 @@ async function startProcess(settings, actions) {
 
     // As Android 17 does, drop the writes made without the service.
     const write = native.Streams.writeSteps.getMockImplementation();
-    native.Streams.writeSteps.mockImplementation((...args) => !native.Control.isRunning() || write(...args));
+    native.Streams.writeSteps.mockImplementation(
+        (...args) => !native.Control.isRunning() || write(...args),
+    );
 
     actions.forEach(native.Control.startWith);
     require('../../index');
@@ -59,7 +62,10 @@ test('five widget taps on a dead process are five steps, and load nothing that d
 test('a boot shows the button and the notification, and loads no screen until the app opens', async () => {
     const { Overlays, Shade, roots } = await startProcess({ serviceEnabled: true }, ['started']);
     expect(Shade.post.mock.lastCall[0]).toBe('controls');
-    expect(Overlays.place).toHaveBeenCalledWith('button', expect.objectContaining({ reveal: true }));
+    expect(Overlays.place).toHaveBeenCalledWith(
+        'button',
+        expect.objectContaining({ reveal: true }),
+    );
     roots.ThumbwheelOverlay();
     expect(loaded(APP_SCREENS)).toEqual([]);
     roots.Thumbwheel();

@@ -21,7 +21,13 @@ export const EARBUDS = { type: 8, address: 'AA:BB:CC:00:11:22', productName: 'Bu
 
 function streams() {
     const levels = { media: 5, ring: 5, notification: 5, alarm: 5, call: 3 };
-    const state = { ringerMode: 'normal', audioMode: 0, dnd: false, playing: false, fixedVolume: false };
+    const state = {
+        ringerMode: 'normal',
+        audioMode: 0,
+        dnd: false,
+        playing: false,
+        fixedVolume: false,
+    };
     return {
         ...observable(),
         onPlayback: emitter(),
@@ -74,7 +80,15 @@ function control() {
     };
 }
 
-export const PORTRAIT = { density: 2.5, width: 1000, height: 2000, top: 80, right: 0, bottom: 120, left: 0 };
+export const PORTRAIT = {
+    density: 2.5,
+    width: 1000,
+    height: 2000,
+    top: 80,
+    right: 0,
+    bottom: 120,
+    left: 0,
+};
 
 export const createNativeModules = () => ({
     Streams: streams(),
@@ -113,7 +127,10 @@ export const createNativeModules = () => ({
         roles: () => ({ launchable: true, home: false, keyboard: false }),
     },
     AppSwitch: { ...observable(), latest: () => null },
-    Presence: { ...observable(), read: () => ({ on: true, appInFront: false, screenReader: false }) },
+    Presence: {
+        ...observable(),
+        read: () => ({ on: true, appInFront: false, screenReader: false }),
+    },
     Motion: { ...spies('start', 'stop'), onSample: emitter() },
     Shade: spies('post', 'cancel'),
     Shortcuts: spies('canOfferTile', 'offerTile', 'canOfferWidget', 'offerWidget'),

@@ -8,7 +8,9 @@ test('the sensor runs at the gentlest force wanted, and stops with the last list
     const cancelFirm = shake.onShake(20, () => heard.push('firm'));
     const cancelGentle = shake.onShake(10, () => heard.push('gentle'));
 
-    [15, -15, 15, -15, 15].forEach((x, swing) => Motion.onSample.fire({ x, y: 0, z: 0, at: swing * 120 }));
+    [15, -15, 15, -15, 15].forEach((x, swing) =>
+        Motion.onSample.fire({ x, y: 0, z: 0, at: swing * 120 }),
+    );
     expect(heard).toEqual(['gentle']);
 
     cancelGentle();

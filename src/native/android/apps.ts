@@ -9,7 +9,9 @@ export function createApps(native: Apps): InstalledApps {
         async list() {
             const seen = new Set<string>();
             const entries = await native.launcherEntries();
-            return entries.filter(({ packageName }) => !seen.has(packageName) && seen.add(packageName));
+            return entries.filter(
+                ({ packageName }) => !seen.has(packageName) && seen.add(packageName),
+            );
         },
         async icon(packageName) {
             const size = PixelRatio.getPixelSizeForLayoutSize(ICON_DP);

@@ -18,7 +18,8 @@ export function createClock(native: WallClock, mayBeExact: () => boolean): Clock
             const id = BackgroundTimer.setInterval(run, ms);
             return () => BackgroundTimer.clearInterval(id);
         },
-        setAlarm: (instant) => (instant === null ? native.cancelAlarm() : native.setAlarm(instant, mayBeExact())),
+        setAlarm: (instant) =>
+            instant === null ? native.cancelAlarm() : native.setAlarm(instant, mayBeExact()),
         onChange: changesOf(native).subscribe,
     };
 }

@@ -42,7 +42,9 @@ export function createOutputs(
     changes.subscribe(() => {
         const before = links;
         links = readLinks();
-        before.filter(missingFrom(links)).forEach(({ address }) => disconnections.emit({ address }));
+        before
+            .filter(missingFrom(links))
+            .forEach(({ address }) => disconnections.emit({ address }));
         links.filter(missingFrom(before)).forEach((link) => connections.emit(link));
     });
     access.onChange(changes.emit);

@@ -57,7 +57,6 @@ export function createService(
         },
         canOffer: (shortcut) =>
             shortcut === 'tile' ? shortcuts.canOfferTile() : shortcuts.canOfferWidget(),
-        offer: (shortcut) =>
-            shortcut === 'tile' ? offerTile() : shortcuts.offerWidget(),
+        offer: (shortcut) => (shortcut === 'tile' ? offerTile() : shortcuts.offerWidget()),
     };
 }
