@@ -39,6 +39,8 @@ jobs:
   build:
     needs: checks
     runs-on: ubuntu-24.04
+    env:
+      ORG_GRADLE_PROJECT_reactNativeArchitectures: armeabi-v7a,arm64-v8a
     steps:
       - uses: actions/checkout@v5
       - uses: actions/setup-node@v5
@@ -62,18 +64,23 @@ jobs:
           fi
           base64 --decode <<< "${KEYSTORE_BASE64:?}" > "$RUNNER_TEMP/release.keystore"
           echo "ORG_GRADLE_PROJECT_thumbwheelStoreFile=$RUNNER_TEMP/release.keystore" >> "$GITHUB_ENV"
-      - name: Lint and build the APKs
+      - name: Build the APKs
         working-directory: android
         env:
           ORG_GRADLE_PROJECT_thumbwheelStorePassword: ${{ github.ref_type == 'tag' && secrets.KEYSTORE_PASSWORD || '' }}
           ORG_GRADLE_PROJECT_thumbwheelKeyAlias: ${{ github.ref_type == 'tag' && secrets.KEY_ALIAS || '' }}
           ORG_GRADLE_PROJECT_thumbwheelKeyPassword: ${{ github.ref_type == 'tag' && secrets.KEY_PASSWORD || '' }}
-        run: ./gradlew :app:lintRelease :app:assembleRelease -PreactNativeArchitectures=armeabi-v7a,arm64-v8a
+        run: ./gradlew :app:assembleRelease
       - uses: actions/upload-artifact@v6
         with:
           name: apks
           path: android/app/build/outputs/apk/release/*.apk
           if-no-files-found: error
+      # The build has run lint's fatal checks. The rest should not hold up a release.
+      - name: Lint
+        if: github.ref_type != 'tag'
+        working-directory: android
+        run: ./gradlew :app:lintRelease
 
   release:
     if: github.ref_type == 'tag'
