@@ -2,6 +2,7 @@ import { createAudio } from '@/native/android/audio';
 import { createFeed } from '@/native/android/feed';
 import { createOutputs } from '@/native/android/outputs';
 import { createNativeModules, EARBUDS, SPEAKER } from './nativeModules';
+import { createTimers } from './timers';
 
 const EARBUDS_FOR_CALLS = { ...EARBUDS, type: 7 };
 const USB_HEADSET = { type: 22, address: 'card=1;device=0', productName: 'USB' };
@@ -13,7 +14,7 @@ function setUp(apiLevel = 36) {
     const { route, bluetooth } = createOutputs(Outputs, access);
     const polls = new Set();
     const clock = {
-        after: jest.fn(),
+        ...createTimers(),
         every: (_ms, run) => polls.add(run) && (() => polls.delete(run)),
     };
     const audio = createAudio({ streams: Streams, boost: Boost, route, clock, apiLevel });
@@ -28,7 +29,7 @@ function setUp(apiLevel = 36) {
         accessChanges.emit();
     }
 
-    return { audio, bluetooth, Streams, Boost, Outputs, clock, polls, connect, setAccess };
+    return { audio, bluetooth, Streams, Boost, Outputs, polls, connect, setAccess };
 }
 
 describe('the output', () => {
@@ -119,15 +120,16 @@ test.each([
     expect(audio.read().inCall).toBe(inCall);
 });
 
-test('a pause is seen even though Android still says playing when it reports it', () => {
-    const { audio, Streams, clock } = setUp();
+test.each([0, 4000])('a pause is seen though Android says playing for %i ms more', (lagMs) => {
+    const { audio, Streams } = setUp();
     const seen = [];
     audio.onChange(() => seen.push(audio.read().playing));
     Streams.state.playing = true;
     Streams.onPlayback.fire();
+    jest.advanceTimersByTime(lagMs);
     Streams.state.playing = false;
-    clock.after.mock.lastCall[1]();
-    expect(seen).toEqual([true, false]);
+    jest.advanceTimersByTime(1000);
+    expect([seen[0], seen.at(-1)]).toEqual([true, false]);
 });
 
 describe('boost', () => {

@@ -1,11 +1,17 @@
 import { createPermissions } from '@/native/android/permissions';
 import { createNativeModules } from './nativeModules';
+import { createTimers } from './timers';
 
 function setUp(apiLevel = 36) {
     const { Grants } = createNativeModules();
     Grants.isGranted.mockReturnValue(false);
     const dialog = { permission: 'POST', firstApi: 33, show: jest.fn(), openSettings: jest.fn() };
-    const permissions = createPermissions(Grants, { notifications: dialog }, apiLevel);
+    const permissions = createPermissions(
+        Grants,
+        { notifications: dialog },
+        createTimers(),
+        apiLevel,
+    );
     return { permissions, Grants, dialog };
 }
 
@@ -33,6 +39,30 @@ test('a phone too old for the dialog goes straight to settings', async () => {
     await permissions.request('notifications');
     expect(dialog.show).not.toHaveBeenCalled();
     expect(dialog.openSettings).toHaveBeenCalled();
+});
+
+test('Android 8 is seen to allow drawing over apps, though it admits it seconds late', () => {
+    const { permissions, Grants } = setUp(26);
+    const seen = [];
+    permissions.onChange(() => seen.push(permissions.read().overlay));
+    Grants.onChange.fire();
+    jest.advanceTimersByTime(2000);
+    expect(seen).not.toContain(true);
+    Grants.isGranted.mockReturnValue(true);
+    jest.advanceTimersByTime(1000);
+    expect(seen.at(-1)).toBe(true);
+});
+
+test.each([
+    [27, 3],
+    [28, 0],
+])('on API %i, a run of changes leaves %i looks waiting, and then none', (apiLevel, looks) => {
+    const { Grants } = setUp(apiLevel);
+    Grants.onChange.fire();
+    Grants.onChange.fire();
+    expect(jest.getTimerCount()).toBe(looks);
+    jest.advanceTimersByTime(10_000);
+    expect(jest.getTimerCount()).toBe(0);
 });
 
 test('App info stands in for a page that the maker left out', async () => {

@@ -6,6 +6,7 @@ import type { AudioReading, Stream, StreamSteps } from '@/types/audio';
 import type { Cancel } from '@/types/events';
 import { mapStreams } from '@/utils/streams';
 import { changesOf, createFeed } from './feed';
+import { createLateLooks } from './lateLooks';
 import type { Route } from './outputs';
 
 // The values of Android's AudioManager.MODE_* constants.
@@ -19,7 +20,7 @@ const CALL_MODES = Object.values({
 });
 const FIRST_API_WITH_CALL_EVENT = 31;
 const CALL_POLL_MS = 1000;
-const PLAYING_LAG_MS = 1000;
+const PLAYING_LAGS_MS = [1000, 5000];
 
 interface AudioParts {
     streams: Streams;
@@ -36,11 +37,10 @@ export function createAudio({ streams, boost, route, clock, apiLevel }: AudioPar
     const changes = changesOf(streams);
     route.onChange(changes.emit);
 
-    // Android's "playing" lags behind this event, and sends none when it catches up.
-    let cancelSecondLook: Cancel | null = null;
+    // Android's "playing" can lag behind this event.
+    const lookAgain = createLateLooks(clock, PLAYING_LAGS_MS, changes.emit);
     streams.onPlayback(() => {
-        cancelSecondLook?.();
-        cancelSecondLook = clock.after(PLAYING_LAG_MS, changes.emit);
+        lookAgain();
         changes.emit();
     });
 

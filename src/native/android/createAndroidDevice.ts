@@ -61,7 +61,7 @@ export function createAndroidDevice(): Device {
     const { apiLevel } = info;
     const storage = createMMKV();
     const clock = createClock(WallClock, () => Grants.isGranted('exactAlarm'));
-    const permissions = createPermissions(Grants, DIALOGS, apiLevel);
+    const permissions = createPermissions(Grants, DIALOGS, clock, apiLevel);
     const { route, bluetooth } = createOutputs(Outputs, {
         isGranted: () => Grants.isGranted('bluetooth'),
         onChange: permissions.onChange,
@@ -70,7 +70,7 @@ export function createAndroidDevice(): Device {
     return {
         audio: createAudio({ streams: Streams, boost: Boost, route, clock, apiLevel }),
         brightness: createBrightness(Backlight, storage, apiLevel),
-        overlay: createOverlay(Overlays),
+        overlay: createOverlay(Overlays, clock),
         foregroundApp: {
             latest: () => AppSwitch.latest(),
             onChange: changesOf(AppSwitch).subscribe,

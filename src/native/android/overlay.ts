@@ -1,10 +1,13 @@
 import type { Overlay } from '@/native/Overlay';
 import type { PixelMetrics, Spec as Overlays } from '@/native/specs/NativeOverlays';
 import type { Frame, ScreenMetrics, SurfaceId } from '@/types/overlay';
+import { matchesFields } from '@/utils/matchesFields';
 import { changesOf, createFeed } from './feed';
+import { createLateLooks, type Timers } from './lateLooks';
 
 // At Android's limit itself, a rounding error would block every touch on the phone.
 const TOUCH_LIMIT_MARGIN = 0.01;
+const INSETS_LAGS_MS = [1000];
 
 const toDp = ({ density, ...px }: PixelMetrics): ScreenMetrics => ({
     width: px.width / density,
@@ -17,7 +20,7 @@ const toDp = ({ density, ...px }: PixelMetrics): ScreenMetrics => ({
     },
 });
 
-export function createOverlay(native: Overlays): Overlay {
+export function createOverlay(native: Overlays, clock: Timers): Overlay {
     const darkest = native.touchOpacityLimit() - TOUCH_LIMIT_MARGIN;
 
     let pixels = native.metrics();
@@ -27,6 +30,14 @@ export function createOverlay(native: Overlays): Overlay {
         pixels = native.metrics();
         metrics = toDp(pixels);
     });
+    // Android does not promise that the insets have turned by the time it reports a rotation.
+    native.onChange(
+        createLateLooks(clock, INSETS_LAGS_MS, () => {
+            if (!matchesFields(pixels, native.metrics())) {
+                changes.emit();
+            }
+        }),
+    );
 
     const touches = createFeed<boolean>();
     const touched = new Set<string>();

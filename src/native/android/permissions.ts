@@ -2,6 +2,10 @@ import type { Permissions } from '@/native/Permissions';
 import type { Spec as NativeGrants } from '@/native/specs/NativeGrants';
 import { type Access, ACCESSES, type Grants, type SystemPage } from '@/types/access';
 import { changesOf } from './feed';
+import { createLateLooks, type Timers } from './lateLooks';
+
+const FIRST_API_WITH_PROMPT_GRANTS = 28;
+const GRANT_LAGS_MS = [1000, 3000, 10_000];
 
 interface Dialog {
     permission: string;
@@ -16,9 +20,14 @@ export type Dialogs = Partial<Record<Access, Dialog>>;
 export function createPermissions(
     native: NativeGrants,
     dialogs: Dialogs,
+    clock: Timers,
     apiLevel: number,
 ): Permissions {
     const changes = changesOf(native);
+    // Android 8 goes on denying drawing over apps for some seconds after it is granted.
+    if (apiLevel < FIRST_API_WITH_PROMPT_GRANTS) {
+        native.onChange(createLateLooks(clock, GRANT_LAGS_MS, changes.emit));
+    }
 
     async function openPage(page: Access | SystemPage) {
         // Some makers leave pages out, but App info leads to most of what they hold.
