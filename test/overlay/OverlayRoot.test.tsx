@@ -65,6 +65,24 @@ test('moves within one step are shown, but saved only on release', async () => {
     expect(phone.shown('media').pct).toBe(30);
 });
 
+test('a moving finger redraws the figure ten times a second, however long it moves', () => {
+    const { phone, openPanel } = mount('panel');
+    openPanel();
+    const thumb = () => screen.getByLabelText('Boost').find(({ props }) => props.onSlidingStart);
+    const figures = new Set();
+    act(() => thumb().props.onSlidingStart());
+    for (let pct = 1; pct <= 50; pct++) {
+        act(() => thumb().props.onValueChange(pct));
+        expect(phone.read().boostPct).toBe(pct);
+        const figure = screen.getByText(/^\+/, { includeHiddenElements: true });
+        figures.add(figure.children[0].children[0]);
+        act(() => jest.advanceTimersByTime(20));
+    }
+    expect(figures.size).toBe(10);
+    act(() => jest.advanceTimersByTime(100));
+    expect(screen.getByText('+50%', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('the closed panel does not render for events, and opens up to date', () => {
     const { phone, onRender, openPanel } = mount('panel');
     onRender.mockClear();

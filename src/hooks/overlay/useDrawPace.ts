@@ -17,9 +17,8 @@ export function useDrawPace(value: number) {
     const noteRest = () => setBeat(null);
     function noteMove() {
         const now = Date.now();
-        if (!isRecent(beat, now, PACE_MS)) {
-            setBeat(now);
-        }
+        // A drag keeps the handlers that it began with, so this render's `beat` may be old.
+        setBeat((last) => (isRecent(last, now, PACE_MS) ? last : now));
         clearTimeout(pause.current);
         pause.current = setTimeout(noteRest, PACE_MS);
     }
