@@ -13,7 +13,7 @@ export function openRecord<Value>(
     key: string,
     read: Reader<Value>,
 ): StoredRecord<Value> {
-    let storedText = storage.getString(key);
+    const storedText = storage.getString(key);
     let repaired = false;
     let raw: unknown;
     try {
@@ -22,14 +22,7 @@ export function openRecord<Value>(
         repaired = true;
     }
     const value = read(raw, () => (repaired = true));
-
-    function save(next: Value) {
-        const text = JSON.stringify(next);
-        if (text !== storedText) {
-            storage.set(key, text);
-            storedText = text;
-        }
-    }
+    const save = (next: Value) => storage.set(key, JSON.stringify(next));
 
     if (repaired && storedText !== undefined) {
         storage.set(`${key}.damaged`, storedText);

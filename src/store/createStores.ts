@@ -1,21 +1,12 @@
 import type { Device } from '@/native/Device';
+import { patientStorage } from '@/storage/patientStorage';
 import { createLiveStores } from './liveStores';
 import { createSavedStores } from './savedStores';
 
 export function createStores(device: Device) {
     const live = createLiveStores(device);
-    const saved = createSavedStores({
-        getString: (key) => device.storage.getString(key),
-        set(key, text) {
-            try {
-                device.storage.set(key, text);
-            } catch (error) {
-                // A full phone must still have a volume control.
-                live.saveFailure.setState({ error });
-            }
-        },
-    });
-    return { ...saved, ...live };
+    const storage = patientStorage(device.storage, (error) => live.saveFailure.setState({ error }));
+    return { ...createSavedStores(storage), ...live };
 }
 
 export type Stores = ReturnType<typeof createStores>;
