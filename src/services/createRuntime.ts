@@ -4,6 +4,7 @@ import { setIfChanged } from '@/store/changes';
 import { createStores } from '@/store/createStores';
 import { readAccess } from '@/store/liveStores';
 import type { Settings } from '@/types/settings';
+import { placeBasis } from '@/utils/buttonPlace';
 import { createAppRuleService } from './AppRuleService';
 import { createBluetoothService } from './BluetoothService';
 import { createBoostService } from './BoostService';
@@ -56,6 +57,16 @@ export function createRuntime(device: Device) {
     followFrontApp(context, volume);
     brightness.start(rebooted);
 
+    function changeSettings(change: Partial<Settings>) {
+        const settings = stores.settings.getState();
+        // The saved place holds for the size that the button had, so that size goes on record.
+        const resized = change.buttonSizeDp !== undefined && settings.buttonX !== null;
+        const basis = resized && {
+            buttonDroppedOn: placeBasis(settings, device.overlay.metrics()),
+        };
+        setIfChanged(stores.settings, { ...basis, ...change });
+    }
+
     return {
         device,
         stores,
@@ -64,9 +75,7 @@ export function createRuntime(device: Device) {
         reportCrash: crashes.report,
         rereadAccess,
         /** One storage write, after which the services follow by themselves. */
-        changeSettings: guarded('settings', (change: Partial<Settings>) =>
-            setIfChanged(stores.settings, change),
-        ),
+        changeSettings: guarded('settings', changeSettings),
         volume: volume.controls,
         brightness: brightness.controls,
         boost: createBoostService(context),

@@ -6,6 +6,7 @@ import { usableArea } from './screenArea';
 const SNAP_DP = 16;
 
 type Place = Pick<Settings, 'buttonX' | 'buttonY' | 'buttonDroppedOn'>;
+type SizedPlace = Place & Pick<Settings, 'buttonSizeDp'>;
 
 export function keepOnScreen({ x, y }: Point, size: number, metrics: ScreenMetrics): Frame {
     const area = usableArea(metrics);
@@ -17,14 +18,17 @@ export function keepOnScreen({ x, y }: Point, size: number, metrics: ScreenMetri
     };
 }
 
+/** What the saved place refers to. One stored without it is taken for an upright screen's. */
+export const placeBasis = (
+    { buttonDroppedOn, buttonSizeDp: size }: SizedPlace,
+    { width, height }: ScreenMetrics,
+) => buttonDroppedOn ?? { width: Math.min(width, height), height: Math.max(width, height), size };
+
 /** The saved place, carried over in proportion to the present screen and button size. */
-export function buttonFrame(
-    { buttonX, buttonY, buttonDroppedOn, buttonSizeDp: size }: Place & { buttonSizeDp: number },
-    metrics: ScreenMetrics,
-): Frame {
+export function buttonFrame(place: SizedPlace, metrics: ScreenMetrics): Frame {
+    const { buttonX, buttonY, buttonSizeDp: size } = place;
     const { width, height } = metrics;
-    const upright = { width: Math.min(width, height), height: Math.max(width, height), size };
-    const then = buttonDroppedOn ?? upright;
+    const then = placeBasis(place, metrics);
     const carry = (at: number, before: number, now: number) =>
         (at * (now - size)) / Math.max(before - then.size, 1);
     const corner = {

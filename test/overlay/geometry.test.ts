@@ -4,6 +4,7 @@ import { panelPlace } from '@/services/overlay/panelPlace';
 import { buttonFrame, placeAfterDrop } from '@/utils/buttonPlace';
 import { stripFrame } from '@/utils/edgeStrips';
 import { isLightColor } from '@/utils/isLightColor';
+import { setUp } from '../runtime/harness';
 
 const UPRIGHT = { width: 390, height: 844, insets: { top: 32, right: 0, bottom: 48, left: 0 } };
 const TURNED = { width: 844, height: 390, insets: { top: 24, right: 48, bottom: 0, left: 30 } };
@@ -62,6 +63,12 @@ describe('the button', () => {
         const stored = { ...DEFAULT_SETTINGS, buttonX: 334, buttonY: 394 };
         expect(buttonFrame(stored, UPRIGHT)).toMatchObject({ x: 334, y: 394 });
         expect(buttonFrame(stored, TURNED)).toMatchObject({ x: 740, y: 167 });
+    });
+
+    test.each([56, 80])('keeps the side of such a place when it shrinks from %d', (size) => {
+        const user = setUp({ settings: { buttonX: 390 - size, buttonY: 394, buttonSizeDp: size } });
+        user.inApp((app) => app.changeSettings({ buttonSizeDp: 32 }));
+        expect(user.read().button).toMatchObject({ x: 358, size: 32 });
     });
 
     test('is clear of the bars wherever it was dropped, on any later screen', () => {
