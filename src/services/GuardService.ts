@@ -5,7 +5,7 @@ import { withMember } from '@/utils/lists';
 import type { NoticeService } from './NoticeService';
 import type { ServiceContext } from './ServiceContext';
 import type { OutsideChange } from './volume/model';
-import type { VolumeService } from './VolumeService';
+import type { VolumeReport, VolumeService } from './VolumeService';
 
 // Long enough for a stuck key to cross 150 steps.
 const DRIVEN_BACK_MS = 10_000;
@@ -45,9 +45,12 @@ export function createGuardService(
     /** Locks at the level the user last set, not at the end that the key drove it to. */
     function acceptOffer() {
         const { stream } = stores.lockOffer.getState();
-        const correction = stream && corrections.get(stream);
-        if (stream && correction) {
-            setLocked(stream, true);
+        if (!stream) {
+            return;
+        }
+        const correction = corrections.get(stream);
+        setLocked(stream, true);
+        if (correction) {
             volume.controls.set(stream, correction.pct);
         }
     }
@@ -82,7 +85,20 @@ export function createGuardService(
         lastStrike = { correction, stream, end: to };
     }
 
-    volume.onReport(({ asked, outside }) => {
+    /** The offer can stand for hours, and a level meant for the speaker must not reach the ears. */
+    function dropOvertaken({ event, landed, before }: VolumeReport) {
+        if (event.type === 'pick') {
+            corrections.clear();
+        }
+        if (before.output !== stores.levels.getState().output) {
+            corrections.delete('media');
+        }
+        landed.forEach(({ stream }) => corrections.delete(stream));
+    }
+
+    volume.onReport((report) => {
+        const { asked, outside } = report;
+        dropOvertaken(report);
         outside.forEach(watchForStuckKey);
         if (asked) {
             corrections.set(asked.stream, { at: device.clock.now(), pct: asked.pct });

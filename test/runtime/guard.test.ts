@@ -74,6 +74,18 @@ describe('the offer of a lock', () => {
         expect([user.steps().media, user.state('lockOffer').stream]).toEqual([9, null]);
     });
 
+    test.each([
+        ['on another output', (user) => user.routeTo('wired'), 5],
+        ['over a profile picked since', (user) => user.pick('meeting'), 2],
+    ])('locks without bringing the corrected level back %s', (_, moveOn, steps) => {
+        const user = setUp();
+        fight(user, 2);
+        moveOn(user);
+        user.inApp(({ guard }) => guard.acceptOffer());
+        user.advance(2000);
+        expect(user.steps().media).toBe(steps);
+    });
+
     test('comes once', () => {
         const user = setUp();
         fight(user, 2);
