@@ -1,10 +1,10 @@
+import { UNNAMED_DEVICE } from '@/config/defaults';
 import type { BluetoothLink } from '@/native/BluetoothEvents';
 import { watch } from '@/store/changes';
 import type { BtDevice } from '@/types/records';
 import { replaceOrAdd, without } from '@/utils/lists';
 import { findDevice } from '@/utils/lookup';
 import { tidyName } from '@/utils/names';
-import { UNNAMED_DEVICE } from '@/config/defaults';
 import type { NoticeService } from './NoticeService';
 import type { ServiceContext } from './ServiceContext';
 import type { VolumeService } from './VolumeService';
@@ -67,7 +67,8 @@ export function createBluetoothService(
                 return;
             }
             const index = all().indexOf(forgotten);
-            store(without(all(), forgotten));
+            stores.btDevices.setState({ items: without(all(), forgotten) });
+            volume.dispatch({ type: 'deviceDeleted' });
             const run = () => {
                 const others = without(all(), findDevice(all(), address));
                 store([...others.slice(0, index), forgotten, ...others.slice(index)]);

@@ -7,7 +7,7 @@ import { findProfile } from '@/utils/lookup';
 import type { ServiceContext } from './ServiceContext';
 import { createTimer } from './timer';
 import { describeLevels } from './volume/describeLevels';
-import type { Turn, VolumeEvent, VolumeState, World } from './volume/model';
+import type { Refusal, Turn, VolumeEvent, VolumeState, World } from './volume/model';
 import { step } from './volume/step';
 import { writeToPhone } from './volume/writeToPhone';
 
@@ -18,7 +18,7 @@ const MOST_ROUNDS = 4;
 export interface VolumeReport extends Pick<Turn, 'asked' | 'outside' | 'landed'> {
     event: VolumeEvent;
     /** Set when this event's request was refused. */
-    refusal: VolumeState['refusal'];
+    refusal: Refusal | null;
     before: Levels;
 }
 

@@ -14,9 +14,9 @@ export function followFrontApp(context: ServiceContext, volume: VolumeService) {
     const canFollow = () =>
         stores.settings.getState().serviceEnabled && stores.access.getState().accessibility;
 
-    function enter(packageName: string | null) {
+    function enter(packageName: string | null, atStart = false) {
         setIfChanged(stores.frontApp, { packageName });
-        volume.dispatch({ type: 'app', packageName });
+        volume.dispatch({ type: 'app', packageName, atStart });
     }
 
     function isApp(packageName: string) {
@@ -35,21 +35,21 @@ export function followFrontApp(context: ServiceContext, volume: VolumeService) {
         }
     }
 
-    function resume() {
+    function resume(atStart = false) {
         if (!stores.access.getState().accessibility) {
             candidate = null;
         }
         debounce.set(null);
-        enter(canFollow() ? candidate : null);
+        enter(canFollow() ? candidate : null, atStart);
     }
 
-    resume();
     consider(device.foregroundApp.latest());
     consider(OWN_PACKAGE);
+    resume(true);
     device.foregroundApp.onChange(
         guarded('app change', ({ packageName }) => consider(packageName)),
     );
     watch(stores.screen, ['appInFront'], () => consider(OWN_PACKAGE));
-    watch(stores.access, ['accessibility'], resume);
-    watch(stores.settings, ['serviceEnabled'], resume);
+    watch(stores.access, ['accessibility'], () => resume());
+    watch(stores.settings, ['serviceEnabled'], () => resume());
 }

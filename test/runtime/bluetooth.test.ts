@@ -1,4 +1,4 @@
-import { btDevice, BUDS, CAR, setUp } from './harness';
+import { btDevice, BUDS, CAR, HOME, LOUD, setUp } from './harness';
 
 const withCar = () => setUp({ btDevices: [btDevice(CAR, { media: 60 })] });
 
@@ -117,4 +117,41 @@ test('deleting the device in use changes no sound, and can be undone', () => {
     expect([user.memory(CAR), user.steps().media]).toEqual([undefined, 9]);
     user.inApp(() => user.state('notice').current.action.run());
     expect(user.memory(CAR).media).toBe(60);
+});
+
+describe('a deleted device', () => {
+    const forget = (user) => user.inApp(({ bluetooth }) => bluetooth.forget(CAR));
+    const traces = (user) => user.read().stored.ledger.match(new RegExp(`${CAR}|Car kit`, 'g'));
+
+    test('leaves neither its address nor its name in the ledger', () => {
+        const user = withCar();
+        user.routeTo(CAR);
+        user.toggleMute();
+        user.unlink(CAR);
+        forget(user);
+        expect(traces(user)).toBeNull();
+    });
+
+    test('that is in use goes from the ledger when the sound leaves it', () => {
+        const user = setUp({ btDevices: [btDevice(CAR, { autoApply: false })] });
+        user.routeTo(CAR);
+        forget(user);
+        user.inApp(({ profiles }) => profiles.pickFor('meeting', 30));
+        user.set('media', 20);
+        user.open(LOUD);
+        user.set('media', 40);
+        user.unlink(CAR);
+        expect(traces(user)).toBeNull();
+    });
+
+    test('does not pass the level that a rule left on it to the next device', () => {
+        const user = setUp({ btDevices: [btDevice(CAR, { autoApply: false })] });
+        user.routeTo(CAR);
+        user.open(LOUD);
+        user.unlink(CAR);
+        user.open(HOME);
+        forget(user);
+        user.routeTo(BUDS);
+        expect([user.steps().media, user.memory(BUDS).media]).toEqual([5, 33.33]);
+    });
 });

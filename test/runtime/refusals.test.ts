@@ -22,6 +22,16 @@ describe('under Do Not Disturb', () => {
         expect(user.shown('ring')).toMatchObject({ steps: 7, obstacle: null });
     });
 
+    test.each([
+        ['a profile is picked', (user) => user.pick('silent')],
+        ['a window opens', (user) => user.inApp(({ profiles }) => profiles.pickFor('silent', 30))],
+    ])('a refused move does not go off with access once %s', (_, overtake) => {
+        const user = refusedRing();
+        overtake(user);
+        user.setAccess('dnd', true);
+        expect(user.readAudio()).toMatchObject({ dnd: true, steps: { ring: 5 } });
+    });
+
     test('a refused move does not go off when it ends', () => {
         const user = refusedRing();
         user.setDnd(false);
@@ -94,6 +104,34 @@ describe('a phone that ignores writes', () => {
         expect([user.writes.length, user.state('settings').manualOverride]).toEqual([1, false]);
     });
 
+    test('is asked again by a later tap on the same step', () => {
+        const user = setUp();
+        user.setIgnoreWrites(true);
+        user.set('media', 79);
+        user.setIgnoreWrites(false);
+        user.advance(1000);
+        user.set('media', 80);
+        expect(user.steps().media).toBe(12);
+    });
+
+    test('is asked again when the same profile is picked again', () => {
+        const user = setUp();
+        user.setIgnoreWrites(true);
+        user.pick('meeting');
+        user.setIgnoreWrites(false);
+        user.pick('meeting');
+        expect(user.steps()).toMatchObject({ media: 2, ring: 0 });
+    });
+
+    test('is no longer blamed once it takes a write', () => {
+        const user = setUp();
+        user.setIgnoreWrites(true);
+        user.set('media', 60);
+        user.setIgnoreWrites(false);
+        user.open(LOUD);
+        expect(user.shown('media')).toMatchObject({ steps: 14, obstacle: null });
+    });
+
     test('is not shown as muted', () => {
         const user = setUp();
         user.setIgnoreWrites(true);
@@ -130,4 +168,18 @@ test('a phone too full to save still changes the volume, and says so', () => {
     });
     user.set('media', 60);
     expect([user.steps().media, user.notice()]).toEqual([9, SAVE_FAILED_TEXT]);
+});
+
+test.each([
+    ['the same change is made again', (user) => user.editProfile('library', { media: 40 })],
+    ['anything else is saved', (user) => user.set('alarm', 100)],
+])('what a full phone could not save is saved when there is room and %s', (_, act) => {
+    const user = setUp();
+    const set = jest.spyOn(user.app().device.storage, 'set').mockImplementation(() => {
+        throw new Error('no space');
+    });
+    user.editProfile('library', { media: 40 });
+    set.mockRestore();
+    act(user);
+    expect(user.stored('profiles').at(-1).media).toBe(40);
 });

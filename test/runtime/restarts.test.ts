@@ -1,4 +1,4 @@
-import { HOME, QUIET, setUp } from './harness';
+import { HOME, LOUD, QUIET, setUp } from './harness';
 
 test('a restart never raises playing media, and the level is not lost either', () => {
     const user = setUp();
@@ -10,6 +10,23 @@ test('a restart never raises playing media, and the level is not lost either', (
     expect(user.shown('media')).toMatchObject({ steps: 2, obstacle: 'playing' });
     user.setPlaying(false);
     expect(user.steps().media).toBe(12);
+});
+
+test.each([
+    ['left a quiet app', QUIET, HOME, 2, 5],
+    ['opened a loud app', HOME, LOUD, 5, 14],
+])('nor does it when the user %s in the meantime', (_, from, to, playing, stopped) => {
+    const user = setUp();
+    user.open(from);
+    user.setPlaying(true);
+    user.together(() => {
+        user.killApp();
+        user.openApp(to);
+    });
+    user.advance(1000);
+    expect(user.steps().media).toBe(playing);
+    user.setPlaying(false);
+    expect(user.steps().media).toBe(stopped);
 });
 
 describe.each(['before', 'after'])('a kill just %s the write', (when) => {

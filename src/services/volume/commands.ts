@@ -1,13 +1,17 @@
 import { NORMAL_PROFILE } from '@/config/defaults';
 import type { Stream } from '@/types/audio';
 import { clamp } from '@/utils/clamp';
+import { isRecent } from '@/utils/isRecent';
 import { pctFor, toPct, toSteps } from '@/utils/steps';
-import { forgetObstacle, setByHand } from './handLevels';
-import { stateOf, type Command, type Request, type Turn } from './model';
+import { setByHand } from './handLevels';
+import { beginTurn, type Command, type Request, type Turn } from './model';
+import { forgetObstacle, refuse } from './obstacles';
 import { learnUnconfirmed } from './outsideChanges';
 import { applyEdit, pickProfile } from './profileCommands';
 import { ceilingOf, heardSteps, leaderOf, put, slotOf } from './slots';
 import { chargeOf, targetOf } from './targets';
+
+const SAME_DRAG_MS = 1000;
 
 function presentPct(turn: Turn, stream: Stream) {
     const range = turn.phone.steps[stream];
@@ -23,7 +27,7 @@ function beginRequest(turn: Turn, stream: Stream, pct: number) {
     if (stream === 'media' && !ledger.mediaMutedByDnd) {
         ledger.seen = put(ledger.seen, slotOf(stream, phone.output), phone.steps.media.current);
     }
-    turn.asked = { stream, pct, before: stateOf(turn) };
+    turn.asked = { stream, pct, before: beginTurn(turn, phone, turn.world) };
 }
 
 export function ask(turn: Turn, stream: Stream, pct: number) {
@@ -31,8 +35,7 @@ export function ask(turn: Turn, stream: Stream, pct: number) {
     beginRequest(turn, stream, pct);
     setByHand(turn, stream, pct);
     if (waitsForRinger(turn, stream)) {
-        const obstacle = turn.ledger.dnd === 'theirs' ? 'dnd' : 'ringerOff';
-        turn.refusal = { stream, pct, obstacle };
+        refuse(turn, { stream, pct }, turn.ledger.dnd === 'theirs' ? 'dnd' : 'ringerOff');
         turn.asked = null;
     }
 }
@@ -49,7 +52,8 @@ function set(turn: Turn, stream: Stream, pct: number) {
     if (
         refusal?.stream === stream &&
         refusal.pct !== pct &&
-        toSteps(refusal.pct, range) === steps
+        toSteps(refusal.pct, range) === steps &&
+        isRecent(refusal.at, turn.world.now, SAME_DRAG_MS)
     ) {
         return;
     }
@@ -79,7 +83,6 @@ function toggleLowest(turn: Turn, stream: Stream) {
         (pct) => pct !== undefined && toSteps(pct, range) > range.min,
     );
     ask(turn, stream, before ?? NORMAL_PROFILE[stream]);
-    ledger.beforeLowest = put(ledger.beforeLowest, stream, undefined);
 }
 
 function toggleMediaMute(turn: Turn) {

@@ -5,6 +5,7 @@ import { replaceOrAdd, without } from '@/utils/lists';
 import { findDevice } from '@/utils/lookup';
 import { pctFor, toSteps } from '@/utils/steps';
 import type { Turn } from './model';
+import { forgetObstacle } from './obstacles';
 import { ceilingOf, outputOf, put, slotOf } from './slots';
 import { autoAppliedDevice, chargeOf, presentLayers } from './targets';
 
@@ -36,10 +37,11 @@ export function handTo(turn: Turn, slot: Slot, pct: number, layers = presentLaye
     }
 }
 
-export function forgetObstacle(turn: Turn, stream: Stream) {
-    turn.holds = put(turn.holds, stream, undefined);
-    if (turn.refusal?.stream === stream) {
-        turn.refusal = null;
+/** Once the user sets an audible level, the mute icon must not bring back an older, louder one. */
+export function outdateBeforeLowest({ ledger, phone }: Turn, stream: Stream, pct: number) {
+    const range = phone.steps[stream];
+    if (ledger.beforeLowest[stream] !== undefined && toSteps(pct, range) > range.min) {
+        ledger.beforeLowest = put(ledger.beforeLowest, stream, undefined);
     }
 }
 
@@ -52,6 +54,7 @@ export function setByHand(turn: Turn, stream: Stream, wantedPct: number) {
     const slot = slotOf(stream, phone.output);
     ledger.unconfirmed = put(ledger.unconfirmed, slot, undefined);
     forgetObstacle(turn, stream);
+    outdateBeforeLowest(turn, stream, pct);
 
     if (stream === 'media' && turn.mute.muted) {
         turn.mute = { ...turn.mute, muted: false };

@@ -16,6 +16,13 @@ export interface Hold {
     obstacle: Obstacle;
 }
 
+export interface Refusal extends Request {
+    obstacle: Obstacle;
+    at: number;
+    /** The window in force then. The request does not outlive it. */
+    windowKey: string | undefined;
+}
+
 /** The first three are saved. The rest lasts as long as the process. */
 export interface VolumeState {
     ledger: Ledger;
@@ -23,7 +30,7 @@ export interface VolumeState {
     devices: BtDevice[];
     holds: Partial<Record<Stream, Hold>>;
     /** The user's last request, when the phone would not have it. */
-    refusal: (Request & { obstacle: Obstacle }) | null;
+    refusal: Refusal | null;
     lastWriteIgnored: boolean;
 }
 
@@ -72,7 +79,9 @@ export type VolumeEvent =
     | { type: 'start'; bootCount: number }
     // What refused a write may have gone.
     | { type: 'retry' }
-    | { type: 'app'; packageName: string | null };
+    | { type: 'deviceDeleted' }
+    // `atStart` is the app that a new process finds in front.
+    | { type: 'app'; packageName: string | null; atStart: boolean };
 
 export interface OutsideChange {
     stream: Stream;
@@ -117,5 +126,3 @@ export const beginTurn = (state: VolumeState, phone: AudioReading, world: World)
     manual: false,
     asked: null,
 });
-
-export const stateOf = (turn: Turn): VolumeState => beginTurn(turn, turn.phone, turn.world);

@@ -1,8 +1,9 @@
 import { SPEAKER, STREAMS, type Stream } from '@/types/audio';
 import type { Profile } from '@/types/records';
 import { isHeadphones } from '@/utils/outputs';
-import { handTo } from './handLevels';
+import { handTo, outdateBeforeLowest } from './handLevels';
 import type { Turn } from './model';
+import { forgetObstacle, forgetRefusal } from './obstacles';
 import { learnUnconfirmed } from './outsideChanges';
 import { put, slotOf } from './slots';
 import { autoAppliedDevice, chargeOf, profileLevel } from './targets';
@@ -14,6 +15,13 @@ function adoptProfile(turn: Turn, profile: Profile, streams: readonly Stream[]) 
         const profileSlot = slotOf(stream, SPEAKER);
         const slot = slotOf(stream, phone.output);
         const inEars = stream === 'media' && isHeadphones(phone.output);
+        if (inEars) {
+            // Its hold stays, since lifting that could raise it.
+            forgetRefusal(turn, stream);
+        } else {
+            forgetObstacle(turn, stream);
+        }
+        outdateBeforeLowest(turn, stream, level);
         ledger.own = put(ledger.own, profileSlot, level);
         ledger.visit &&= { ...ledger.visit, hand: put(ledger.visit.hand, profileSlot, undefined) };
         if (inEars && !autoAppliedDevice(turn, phone.output)) {

@@ -3,6 +3,7 @@ import type { Obstacle } from '@/types/levels';
 import { isHeadphones } from '@/utils/outputs';
 import { setByHand } from './handLevels';
 import type { Turn, VolumeState, Write, Written } from './model';
+import { forgetRefusal, refuse } from './obstacles';
 import { heardSteps, leaderOf, put } from './slots';
 import { targetOf } from './targets';
 
@@ -59,6 +60,7 @@ export function readBack(turn: Turn, { planned, results }: Written) {
         if (actual !== write.from) {
             // Any third value is someone else's change, which the comparison picks up.
             turn.lastWriteIgnored = false;
+            forgetRefusal(turn, stream);
             turn.landed.push(write);
             return;
         }
@@ -66,7 +68,7 @@ export function readBack(turn: Turn, { planned, results }: Written) {
         turn.lastWriteIgnored = obstacle === 'ignored';
         if (asked?.stream === stream) {
             takeBack(turn, asked.before);
-            turn.refusal = { stream, pct: asked.pct, obstacle };
+            refuse(turn, asked, obstacle);
         } else {
             const wanted = targetOf(turn, stream).steps;
             turn.holds = put(turn.holds, stream, { wanted, actual, obstacle });

@@ -1,6 +1,7 @@
 import { STREAMS, type AudioReading } from '@/types/audio';
 import { toPct } from '@/utils/steps';
 import { ask, obey } from './commands';
+import { forgetDeletedDevices } from './deletedDevices';
 import { endClosedWindows, moveToApp } from './endings';
 import { setByHand } from './handLevels';
 import { beginTurn, type Turn, type VolumeEvent, type VolumeState, type World } from './model';
@@ -10,6 +11,15 @@ import { readBack } from './readBack';
 import { leaderOf, put, slotOf } from './slots';
 import { followSurroundings } from './surroundings';
 import { targetOf } from './targets';
+
+/** A restart comes at a moment that the user did not choose, so it raises nothing that plays. */
+function holdPlayingMedia(turn: Turn) {
+    const wanted = targetOf(turn, 'media').steps;
+    const actual = turn.phone.steps.media.current;
+    if (turn.phone.playing && wanted > actual) {
+        turn.holds = put(turn.holds, 'media', { wanted, actual, obstacle: 'playing' });
+    }
+}
 
 function start(turn: Turn, bootCount: number, before: VolumeState) {
     const { ledger, phone, world } = turn;
@@ -28,14 +38,8 @@ function start(turn: Turn, bootCount: number, before: VolumeState) {
     if (ringerRequest) {
         ask(turn, leaderOf(turn, ringerRequest.stream), ringerRequest.pct);
     }
-    const wanted = targetOf(turn, 'media').steps;
-    if (phone.playing && wanted > media.current) {
-        turn.holds = put(turn.holds, 'media', {
-            wanted,
-            actual: media.current,
-            obstacle: 'playing',
-        });
-    }
+    forgetDeletedDevices(turn);
+    holdPlayingMedia(turn);
 }
 
 function retry(turn: Turn) {
@@ -60,8 +64,14 @@ function handle(turn: Turn, event: VolumeEvent, before: VolumeState) {
             return start(turn, event.bootCount, before);
         case 'retry':
             return retry(turn);
+        case 'deviceDeleted':
+            return forgetDeletedDevices(turn);
         case 'app':
-            return moveToApp(turn, event.packageName);
+            moveToApp(turn, event.packageName);
+            if (event.atStart) {
+                holdPlayingMedia(turn);
+            }
+            return;
         default:
             return obey(turn, event);
     }

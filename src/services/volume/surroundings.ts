@@ -5,8 +5,10 @@ import { isRecent } from '@/utils/isRecent';
 import { findDevice } from '@/utils/lookup';
 import { hasAddress, isBluetooth } from '@/utils/outputs';
 import { pctFor } from '@/utils/steps';
-import { changeDevice, forgetObstacle } from './handLevels';
+import { forgetDeletedDevices } from './deletedDevices';
+import { changeDevice } from './handLevels';
 import type { Turn } from './model';
+import { dropOutdatedRefusal, forgetObstacle } from './obstacles';
 import { heardSteps, isLocked, isMasked, put, slotOf } from './slots';
 import { autoAppliedDevice, chargeOf } from './targets';
 
@@ -143,6 +145,7 @@ export function followSurroundings(turn: Turn) {
     followDnd(turn);
     if (rerouted) {
         arrive(turn);
+        forgetDeletedDevices(turn);
     }
     // Kept equal, so that switching auto-apply off or forgetting the device changes no sound.
     const device = autoAppliedDevice(turn, phone.output);
@@ -151,7 +154,5 @@ export function followSurroundings(turn: Turn) {
     }
     followCall(turn, rerouted);
     followRingLink(turn);
-    if (turn.refusal?.obstacle === 'ringerOff' && phone.ringerMode === 'normal') {
-        turn.refusal = null;
-    }
+    dropOutdatedRefusal(turn);
 }
