@@ -1,5 +1,6 @@
 import { BOOST_UNSUPPORTED, type AudioControl, type WriteResult } from '@/native/AudioControl';
-import { SPEAKER, UNNAMED_BLUETOOTH, WIRED } from '@/types/audio';
+import { UNNAMED_BLUETOOTH } from '@/types/audio';
+import { isBluetooth } from '@/utils/outputs';
 import { followsRinger, mapStreams } from '@/utils/streams';
 import { promised, type AppProcess } from './appProcess';
 import { killApp } from './lifecycle';
@@ -15,7 +16,7 @@ import type { System } from './system';
 import { isInForeground } from './visibility';
 
 function outputSeenByApp({ sound: { output }, grants }: PhoneState) {
-    return grants.bluetooth || output === SPEAKER || output === WIRED ? output : UNNAMED_BLUETOOTH;
+    return isBluetooth(output) && !grants.bluetooth ? UNNAMED_BLUETOOTH : output;
 }
 
 /** Android 17 drops a write from the background without a word. */

@@ -1,5 +1,4 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, dayOf, MINUTE_MS } from '@/utils/wallTime';
 
 export const HOST_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -23,7 +22,7 @@ const offsetsIn = remember((timeZone: string) => {
 
     // Intl is slow, so it is asked about single instants only on the days when the clocks change.
     return (instant: number) => {
-        const day = Math.floor(instant / DAY_MS);
+        const day = dayOf(instant);
         const offset = atMidnight(day);
         return offset === atMidnight(day + 1) ? offset : lookUp(instant);
     };
