@@ -99,6 +99,10 @@ const KINDS = {
         (user, headphoneLimitPct) => user.inApp((app) => app.changeSettings({ headphoneLimitPct })),
         oneOf(null, 20, 50, 75),
     ],
+    forget: [
+        (user, address) => user.inApp(({ bluetooth }) => bluetooth.forget(address)),
+        oneOf(BUDS, CAR),
+    ],
     undo: [(user) => user.inApp(({ history }) => history.undoLatest())],
     open: [(user, app) => user.open(app), oneOf(LOUD, QUIET, RINGING, HOME)],
     route: [(user, output) => user.routeTo(output), oneOf(...OUTPUTS)],
@@ -149,7 +153,8 @@ const KINDS = {
 
 export const AUTOMATIC = ['open', 'route', 'wait', 'jump', 'call', 'kill', 'reboot'];
 export const BY_HAND = ['set', 'nudge', 'toggleMute', 'key', 'outside', 'undo'];
-export const CHOICES = ['pick', 'pickFor', 'boost', 'lock', 'limit'];
+export const CHOICES = ['pick', 'pickFor', 'boost', 'lock', 'limit', 'forget'];
+export const EVERYDAY = [...AUTOMATIC, ...BY_HAND, ...CHOICES, 'dnd'];
 export const FAULTS = ['access', 'ignoreWrites', 'safeStep', 'killAtWrite'];
 
 /** Lists of `[kind, ...arguments]`, 50 long on average. */

@@ -1,11 +1,10 @@
 import { STREAMS } from '@/types/audio';
-import { HOME } from '../runtime/harness';
+import { BUDS, CAR, HOME } from '../runtime/harness';
 import { AUTOMATIC, BY_HAND, isHiddenByCall } from './generators';
 
 export function snapshot(user) {
-    const audio = user.readAudio();
-    return {
-        ...audio,
+    // A spread with this many fields after it takes a tenth of the whole run.
+    return Object.assign(user.readAudio(), {
         now: user.app().device.clock.now(),
         muted: user.state('muteState').muted,
         ledger: user.state('ledger'),
@@ -15,7 +14,7 @@ export function snapshot(user) {
         windows: user.state('agenda').open,
         timed: user.state('windowChoices').timed,
         batch: user.state('history').items[0]?.batch ?? 0,
-    };
+    });
 }
 
 const slotOf = (stream, { output }) => (stream === 'media' ? `media:${output}` : stream);
@@ -60,8 +59,11 @@ export const ALWAYS = {
     'a Do Not Disturb that the user starts is theirs': ([kind], before, after) =>
         kind !== 'dnd' || before.dnd || !after.dnd || after.ledger.dnd === 'theirs',
 
-    'Bluetooth memory changes only by hand, on that device': ([kind], before, after) =>
+    'Bluetooth memory changes only by hand, on that device': ([kind, deleted], before, after) =>
         before.devices.every((device) => {
+            if (kind === 'forget' && device.address === deleted) {
+                return true;
+            }
             const { media, call } = after.devices.find(({ address }) => address === device.address);
             const byHand =
                 device.address === before.output && (BY_HAND.includes(kind) || isLearning(before));
@@ -70,6 +72,12 @@ export const ALWAYS = {
             );
             return (media === device.media && call === device.call) || byHand || carriedOver;
         }),
+
+    'the ledger names no deleted device but the one in use': ([kind], _, after) =>
+        !['forget', 'route'].includes(kind) ||
+        [BUDS, CAR]
+            .filter((gone) => !after.devices.some(({ address }) => address === gone))
+            .every((gone) => gone === after.output || !JSON.stringify(after.ledger).includes(gone)),
 
     'a call has no boost': (_, __, after) => !after.inCall || after.boostPct === 0,
 
