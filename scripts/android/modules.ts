@@ -32,7 +32,8 @@ const abstractMethods = (java: string) =>
 // ktlint fixes the indent, so four spaces mean the module's own methods and not a listener's.
 const overrides = (kotlin: string) =>
     [...kotlin.matchAll(/^ {4}override fun (\w+)\(([^)]*)\)(?:: ([\w?]+))?/gm)].map(
-        ([, name = '', list = '', result = 'Unit']) => signature(name, splitParameters(list), result),
+        ([, name = '', list = '', result = 'Unit']) =>
+            signature(name, splitParameters(list), result),
     );
 
 function checkModule(files: Files, { className, java, fields }: GeneratedSpec): string[] {

@@ -23,7 +23,12 @@ export const readFolder = (folder: string, ending: RegExp) =>
 export function readProject(): Files {
     const app = 'android/app/src';
     const sources = listUnder(path.join(ROOT, app), /\.(kt|xml)$/).map((name) => `${app}/${name}`);
-    return readAll(ROOT, [...sources, 'android/build.gradle', 'android/app/build.gradle', 'index.js']);
+    return readAll(ROOT, [
+        ...sources,
+        'android/build.gradle',
+        'android/app/build.gradle',
+        'index.js',
+    ]);
 }
 
 export const filesEnding = (files: Files, ending: string) =>

@@ -14,15 +14,21 @@ function qualified(files: Files, declaration: RegExp): string[] {
 
 export function checkClasses(files: Files): string[] {
     const components = qualified(files, COMPONENT);
-    const inManifest = captures(textOf(files, '/AndroidManifest.xml'), /android:name="(\.[\w.]+)"/g).map(
-        (name) => OWN_PACKAGE + name,
-    );
+    const inManifest = captures(
+        textOf(files, '/AndroidManifest.xml'),
+        /android:name="(\.[\w.]+)"/g,
+    ).map((name) => OWN_PACKAGE + name);
     // R and the specs are generated.
-    const imported = captures(textOf(files, '.kt'), /^import (com\.thumbwheel\.(?!R$|specs\.).+)/gm);
+    const imported = captures(
+        textOf(files, '.kt'),
+        /^import (com\.thumbwheel\.(?!R$|specs\.).+)/gm,
+    );
     return [
         ...notIn(inManifest, components).map((name) => `The manifest names a missing ${name}`),
         ...notIn(components, inManifest).map((name) => `The manifest leaves out ${name}`),
-        ...notIn(imported, qualified(files, TOP_LEVEL)).map((name) => `Kotlin imports a missing ${name}`),
+        ...notIn(imported, qualified(files, TOP_LEVEL)).map(
+            (name) => `Kotlin imports a missing ${name}`,
+        ),
     ];
 }
 
@@ -30,7 +36,9 @@ export function checkClasses(files: Files): string[] {
 function resourcesDefinedBy([file, text]: [string, string]): string[] {
     const [, folder, name] = /\/res\/([\w-]+)\/(\w+)\.xml$/.exec(file) ?? [];
     if (folder === 'values') {
-        return captures(text, /<((?!item)\w+ name="\w+)"/g).map((tag) => tag.replace(' name="', '/'));
+        return captures(text, /<((?!item)\w+ name="\w+)"/g).map((tag) =>
+            tag.replace(' name="', '/'),
+        );
     }
     if (!folder || folder.startsWith('values')) {
         return [];
@@ -43,7 +51,9 @@ export function checkResources(files: Files): string[] {
     const defined = documents.flatMap(resourcesDefinedBy);
     const named = [
         ...captures(textOf(files, '.xml'), /@(\w+\/\w+)/g),
-        ...captures(textOf(files, '.kt'), /(?<![\w.])R\.(\w+\.\w+)/g).map((id) => id.replace('.', '/')),
+        ...captures(textOf(files, '.kt'), /(?<![\w.])R\.(\w+\.\w+)/g).map((id) =>
+            id.replace('.', '/'),
+        ),
     ];
     return [
         ...documents

@@ -24,7 +24,11 @@ export function checkSharedStrings(files: Files): string[] {
 
     return [
         compare('action', SERVICE_ACTIONS, found('/ServiceAction.kt', ENUM_ENTRY)),
-        compare('root', found('index.js', /registerComponent\('(\w+)'/g), found('.kt', /_ROOT = "(\w+)"/g)),
+        compare(
+            'root',
+            found('index.js', /registerComponent\('(\w+)'/g),
+            found('.kt', /_ROOT = "(\w+)"/g),
+        ),
         compare(
             'notification',
             membersOf<NotificationId>({ controls: true, dimmer: true }),
@@ -40,9 +44,16 @@ export function checkSharedStrings(files: Files): string[] {
         compare('access', ACCESSES, found('/Accesses.kt', WHEN_BRANCH)),
         compare(
             'settings page',
-            [...PAGED_ACCESSES, ...membersOf<SystemPage>({ appInfo: true, battery: true, sound: true })],
+            [
+                ...PAGED_ACCESSES,
+                ...membersOf<SystemPage>({ appInfo: true, battery: true, sound: true }),
+            ],
             found('/SettingsPages.kt', WHEN_BRANCH),
         ),
-        compare('package', [OWN_PACKAGE], found('.gradle', /(?:applicationId|namespace) = "(.+)"/g)),
+        compare(
+            'package',
+            [OWN_PACKAGE],
+            found('.gradle', /(?:applicationId|namespace) = "(.+)"/g),
+        ),
     ].flat();
 }
