@@ -5,14 +5,16 @@ import { CrashBoundary } from '@/components/CrashBoundary';
 import { TapShieldProvider } from '@/components/TapShield';
 import { PaletteContext, useSystemPalette } from '@/hooks/usePalette';
 import { RuntimeContext } from '@/hooks/useRuntime';
+import { useScreensRuntime } from '@/hooks/useScreensRuntime';
 import { AppStack } from '@/navigation/AppStack';
 import type { Runtime } from '@/services/createRuntime';
 
 export default function App({ runtime }: { runtime: Runtime }) {
     const palette = useSystemPalette();
+    const screensRuntime = useScreensRuntime(runtime);
     const barStyle = useColorScheme() === 'dark' ? 'light-content' : 'dark-content';
     return (
-        <RuntimeContext value={runtime}>
+        <RuntimeContext value={screensRuntime}>
             <PaletteContext value={palette}>
                 <SafeAreaProvider
                     initialMetrics={initialWindowMetrics}

@@ -2,34 +2,18 @@ import { useMemo } from 'react';
 import type { StoreApi } from 'zustand';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/services/createRuntime';
+import { whileSeen } from '@/store/whileSeen';
 
-/** The same store, but silent while the panel is closed. Its listeners catch up before that opens. */
-const whileOpen = <State>(
-    store: StoreApi<State>,
-    { stores: { panel }, overlays }: Runtime,
-): StoreApi<State> => ({
-    ...store,
-    subscribe(listener) {
-        let told = store.getState();
-        function catchUp() {
-            const before = told;
-            told = store.getState();
-            if (told !== before) {
-                listener(told, before);
-            }
-        }
-        const follow = () => panel.getState().open && catchUp();
-        const cancels = [
-            store.subscribe(follow),
-            panel.subscribe(follow),
-            // Drawing as the finger lands leaves nothing to do when it lifts.
-            overlays.state.subscribe(
-                (now, before) => now.fingerDown && !before.fingerDown && catchUp(),
-            ),
-        ];
-        return () => cancels.forEach((cancel) => cancel());
-    },
-});
+function whileOpen<State>(store: StoreApi<State>, { stores: { panel }, overlays }: Runtime) {
+    const isOpen = () => panel.getState().open;
+    return whileSeen(store, isOpen, (catchUp) => [
+        panel.subscribe(() => isOpen() && catchUp()),
+        // Drawing as the finger lands leaves nothing to do when it lifts.
+        overlays.state.subscribe(
+            (now, before) => now.fingerDown && !before.fingerDown && catchUp(),
+        ),
+    ]);
+}
 
 /** The runtime as the panel sees it, which stays mounted while closed and must cost nothing. */
 export function usePanelRuntime(): Runtime {
