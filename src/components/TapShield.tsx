@@ -8,6 +8,7 @@ import {
     type ReactNode,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useFleeting } from '@/hooks/useFleeting';
 import { RaiseShieldContext } from '@/hooks/useTapShield';
 import { SIZE } from '@/theme';
 import type { Point } from '@/types/overlay';
@@ -22,19 +23,15 @@ const LastTapContext = createContext<Point | null>(null);
  * takes the second tap of a double tap, so that it lands on none of them.
  */
 export function TapShieldProvider({ children }: { children: ReactNode }) {
-    const [lastTap, setLastTap] = useState<Point | null>(null);
+    const [lastTap, setLastTap] = useFleeting<Point>(DOUBLE_TAP_MS);
 
-    useEffect(() => {
-        if (lastTap) {
-            const timer = setTimeout(() => setLastTap(null), DOUBLE_TAP_MS);
-            return () => clearTimeout(timer);
-        }
-    }, [lastTap]);
-
-    const raise = useCallback(({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
-        // A press by key or screen reader has no place.
-        setLastTap(pageX ? { x: pageX, y: pageY } : null);
-    }, []);
+    const raise = useCallback(
+        ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
+            // A press by key or screen reader has no place.
+            setLastTap(pageX ? { x: pageX, y: pageY } : null);
+        },
+        [setLastTap],
+    );
 
     return (
         <RaiseShieldContext value={raise}>

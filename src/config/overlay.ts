@@ -2,8 +2,8 @@ export const BUTTON_NAME = 'Open volume panel';
 
 /** A finger that has moved less than this is still tapping. */
 export const TOUCH_SLOP_DP = 10;
-/** A second tap this soon after the one that opened the panel is a bounce. */
-export const DOUBLE_TAP_MS = 400;
+/** A second tap this soon after the panel opened is a bounce. It allows for a shaky hand. */
+export const BOUNCE_MS = 400;
 
 /** How long the host stays awake after a change, which outlasts every overlay animation. */
 export const HOST_SETTLE_MS = 500;

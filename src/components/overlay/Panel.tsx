@@ -7,9 +7,10 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 import { keyProps } from '@/components/keyProps';
-import { DOUBLE_TAP_MS, PANEL } from '@/config/overlay';
+import { BOUNCE_MS, PANEL } from '@/config/overlay';
 import { usePanelPlace } from '@/hooks/overlay/usePanelPlace';
 import { usePanelRuntime } from '@/hooks/overlay/usePanelRuntime';
+import { useFleeting } from '@/hooks/useFleeting';
 import { RuntimeContext, usePreference, useSelect } from '@/hooks/useRuntime';
 import { DURATION_MS, PANEL_PALETTES, RADIUS } from '@/theme';
 import type { Frame } from '@/types/overlay';
@@ -19,13 +20,9 @@ const ENTRANCE = { duration: DURATION_MS.quick, easing: Easing.out(Easing.cubic)
 
 /** Lies where the button was for a moment, or a double tap would land on a slider's loud end. */
 function BounceGuard({ frame: { x, y, width, height } }: { frame: Frame }) {
-    const [up, setUp] = useState(true);
-    useEffect(() => {
-        const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    const [up] = useFleeting(BOUNCE_MS, true);
     const place = { left: x, top: y, width, height };
-    return up && <Pressable aria-hidden tabIndex={-1} style={[styles.floating, place]} />;
+    return up && <View collapsable={false} style={[styles.floating, place]} />;
 }
 
 export function Panel() {
