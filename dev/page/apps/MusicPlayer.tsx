@@ -1,9 +1,12 @@
+import { useEffect, useState } from 'react';
 import { stepsOf } from '../../phone/soundLevels';
+import type { System } from '../../phone/system';
 import { GlyphButton } from '../Glyph';
 import { outputName } from '../outputs';
 import { tuneAt } from '../tunes';
 import { usePhone, usePhoneValue } from '../usePhone';
 
+const LOOK_EVERY_MS = 500;
 const GROOVES = [44, 53, 62, 71, 80, 89];
 
 const Record = () => (
@@ -19,12 +22,20 @@ const Record = () => (
     </svg>
 );
 
+function loudnessOf({ state, process }: System) {
+    const { current, max } = stepsOf(state.sound, 'media');
+    const boost = process?.boostPct ? `, boosted ×${(100 + process.boostPct) / 100}` : '';
+    return `${outputName(state)} at step ${current} of ${max}${boost}`;
+}
+
+/** It looks for itself now and then, so that a drag on the panel does not lay this app out too. */
 function Loudness() {
-    const text = usePhoneValue(({ state, process }) => {
-        const { current, max } = stepsOf(state.sound, 'media');
-        const boost = process?.boostPct ? `, boosted ×${(100 + process.boostPct) / 100}` : '';
-        return `${outputName(state)} at step ${current} of ${max}${boost}`;
-    });
+    const { system } = usePhone().inside;
+    const [text, setText] = useState(() => loudnessOf(system));
+    useEffect(() => {
+        const timer = setInterval(() => setText(loudnessOf(system)), LOOK_EVERY_MS);
+        return () => clearInterval(timer);
+    }, [system]);
     return <p className="muted">{text}</p>;
 }
 

@@ -2,7 +2,7 @@ import { memo, useEffect, useRef, type PointerEvent as ReactPointerEvent } from 
 import { OverlayRoot } from '@/OverlayRoot';
 import type { SurfaceId } from '@/types/overlay';
 import { overlaysCanShow } from '../../phone/visibility';
-import { usePhone, usePhoneValue } from '../usePhone';
+import { usePhone, usePhonePaint, usePhoneValue } from '../usePhone';
 
 const StableRoot = memo(OverlayRoot);
 
@@ -56,8 +56,11 @@ function OverlayWindow({ surface }: { surface: SurfaceId }) {
 }
 
 function Dimmer() {
-    const opacity = usePhoneValue((system) => overlaysCanShow(system) && system.process?.dimAlpha);
-    return opacity ? <div className="dimmer" style={{ opacity }} data-testid="dimmer" /> : null;
+    const shown = usePhoneValue((system) => overlaysCanShow(system) && !!system.process?.dimAlpha);
+    const veil = usePhonePaint(({ style }, { process }) => {
+        style.opacity = `${process?.dimAlpha ?? 0}`;
+    });
+    return shown && <div ref={veil} className="dimmer" data-testid="dimmer" />;
 }
 
 export function OverlayWindows() {

@@ -83,6 +83,15 @@
     touch-action: none;
 }
 
+/* Android's slider redraws itself alone. The web's would lay out its whole window on each move. */
+[role='slider'] > [aria-hidden] {
+    display: block;
+}
+
+[role='slider'] > [aria-hidden] > div {
+    contain: size layout;
+}
+
 /* Android does not draw an app that is behind another. */
 .app-window.unseen {
     content-visibility: hidden;
