@@ -8,7 +8,8 @@ import type { VolumeService } from './VolumeService';
 /** Turns the stream of windows coming forward into the app that the user is in. */
 export function followFrontApp(context: ServiceContext, volume: VolumeService) {
     const { device, stores, guarded } = context;
-    let candidate = stores.ledger.getState().visit?.packageName ?? null;
+    const { nextApp, visit } = stores.ledger.getState();
+    let candidate = nextApp ?? visit?.packageName ?? null;
     const debounce = createTimer(context, 'app change', () => enter(candidate));
 
     const canFollow = () =>
@@ -31,7 +32,11 @@ export function followFrontApp(context: ServiceContext, volume: VolumeService) {
     function consider(packageName: string | null) {
         if (packageName !== null && packageName !== candidate && isApp(packageName)) {
             candidate = packageName;
-            debounce.set(canFollow() ? APP_DEBOUNCE_MS : null);
+            if (canFollow()) {
+                // A heavy app's launch is when Android kills others, and it is not reported twice.
+                stores.ledger.setState({ nextApp: packageName });
+                debounce.set(APP_DEBOUNCE_MS);
+            }
         }
     }
 

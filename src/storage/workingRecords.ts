@@ -19,6 +19,7 @@ export const readLedger = objectReader<Ledger>(
     {
         own: levels,
         visit: v.nullable(v.object({ packageName: text, hand: levels })),
+        nextApp: v.nullable(text),
         windowHands: v.array(v.object({ key: text, start: amount, hand: levels })),
         pickedProfileId: v.nullable(text),
         mutedOn: v.nullable(text),
@@ -41,6 +42,7 @@ export const readLedger = objectReader<Ledger>(
     {
         own: {},
         visit: null,
+        nextApp: null,
         windowHands: [],
         pickedProfileId: null,
         mutedOn: null,

@@ -37,6 +37,8 @@ export type Obstacle = 'dnd' | 'ringerOff' | 'fixed' | 'safety' | 'device' | 'pl
 export interface Ledger {
     own: BySlot;
     visit: { packageName: string; hand: BySlot } | null;
+    /** An app that has come forward and is waiting out the debounce. */
+    nextApp: string | null;
     windowHands: { key: string; start: WallTime; hand: BySlot }[];
     pickedProfileId: string | null;
     /** The output whose level `restoreMedia` is. */

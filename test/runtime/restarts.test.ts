@@ -29,6 +29,18 @@ test.each([
     expect(user.steps().media).toBe(stopped);
 });
 
+test.each([
+    ['a restart', (user) => user.killApp(), 14],
+    ['a reboot', (user) => user.reboot(), 5],
+])('%s just after an app came forward ends at the level of what is in front', (_, die, steps) => {
+    const user = setUp();
+    user.open(QUIET);
+    user.openApp(LOUD);
+    user.advance(100);
+    die(user);
+    expect(user.steps().media).toBe(steps);
+});
+
 describe.each(['before', 'after'])('a kill just %s the write', (when) => {
     test('does not lose a ring change made under Do Not Disturb', () => {
         const user = setUp();

@@ -42,6 +42,7 @@ export function endClosedWindows(turn: Turn) {
 export function moveToApp(turn: Turn, packageName: string | null) {
     const { ledger } = turn;
     const left = ledger.visit;
+    ledger.nextApp = null;
     if (left?.packageName === packageName) {
         return;
     }
