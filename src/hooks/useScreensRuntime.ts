@@ -13,10 +13,12 @@ function betweenTouches<State>(store: StoreApi<State>, { overlays: { state } }: 
 /** The runtime as the screens see it. They share a thread with a drag on an overlay, so they wait. */
 export const useScreensRuntime = (runtime: Runtime): Runtime =>
     useMemo(() => {
-        const { levels, settings } = runtime.stores;
+        const { levels, brightness, boost, settings } = runtime.stores;
         const stores = {
             ...runtime.stores,
             levels: betweenTouches(levels, runtime),
+            brightness: betweenTouches(brightness, runtime),
+            boost: betweenTouches(boost, runtime),
             settings: betweenTouches(settings, runtime),
         };
         return { ...runtime, stores };
