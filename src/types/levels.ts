@@ -50,7 +50,7 @@ export interface Ledger {
     /** In steps: what the phone last showed, and writes not yet read back. */
     seen: BySlot;
     sent: BySlot;
-    /** The user's own ring or notification change, until it has been read back. */
+    /** The user's change to the ringer or to a hidden stream, until it has been read back. */
     ringerRequest: { stream: Stream; pct: number } | null;
     /** When an outside change on Bluetooth was seen, until it is learned. */
     unconfirmed: BySlot;

@@ -59,6 +59,16 @@ describe.each(['before', 'after'])('a kill just %s the write', (when) => {
         expect(user.steps().media).toBe(3);
     });
 
+    test('does not lose a media change while Do Not Disturb only seems to mute media', () => {
+        const user = setUp();
+        user.setCall(true);
+        user.setSteps('media', 0);
+        user.setDnd(true);
+        user.killAtWrite(1, when);
+        user.set('media', 20);
+        expect(user.steps().media).toBe(3);
+    });
+
     test('does not lose the notification change that shows the link to ring', () => {
         const user = setUp({}, { linkedRing: true });
         user.killAtWrite(1, when);

@@ -82,7 +82,7 @@ export function planWrites(turn: Turn): Write[] {
             ledger.sent = put(ledger.sent, slotOf(stream, output), steps);
             ledger.silencedAt = steps === SILENT ? turn.world.now : ledger.silencedAt;
             const pct = pctFor(steps, target.pct, phone.steps[stream]);
-            if (byHand && followsRinger(stream)) {
+            if (byHand && (followsRinger(stream) || isMasked(turn, stream))) {
                 ledger.ringerRequest = { stream, pct };
             }
             writes.push({ stream, output, from, steps, pct, reason });

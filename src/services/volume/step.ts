@@ -1,4 +1,4 @@
-import { STREAMS, type AudioReading } from '@/types/audio';
+import { STREAMS, type AudioReading, type Stream } from '@/types/audio';
 import { toPct } from '@/utils/steps';
 import { ask, obey } from './commands';
 import { forgetDeletedDevices } from './deletedDevices';
@@ -28,14 +28,15 @@ function start(turn: Turn, bootCount: number, before: VolumeState) {
         ledger.bootCount = bootCount;
         moveToApp(turn, null);
     }
+    const wasWriting = (stream: Stream) =>
+        before.ledger.sent[slotOf(stream, phone.output)] !== undefined;
     // With the service off, nothing made the mute follow the output. What is audible stays so.
-    const wasMuting = before.ledger.sent[slotOf('media', phone.output)] !== undefined;
-    if (!world.enabled && turn.mute.muted && media.current > 0 && !wasMuting) {
+    if (!world.enabled && turn.mute.muted && media.current > 0 && !wasWriting('media')) {
         setByHand(turn, 'media', toPct(media.current, media));
     }
-    // Any other unfinished write follows from its target, but an automatic ringer change may wait.
+    // Any other unfinished write follows from its target, but these could be made to wait.
     const { ringerRequest } = before.ledger;
-    if (ringerRequest) {
+    if (ringerRequest && wasWriting(ringerRequest.stream)) {
         ask(turn, leaderOf(turn, ringerRequest.stream), ringerRequest.pct);
     }
     forgetDeletedDevices(turn);
