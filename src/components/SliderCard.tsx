@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { formatPct, Slider, type SliderProps } from './Slider';
+import { SliderValue } from './SliderValue';
 
 export interface SliderCardProps extends Omit<SliderProps, 'style'> {
     icon?: IconName;
@@ -32,12 +33,10 @@ export function SliderCard({
                 <AppText variant="row" style={styles.label}>
                     {slider.label}
                 </AppText>
-                <AppText
-                    variant="value"
-                    tone={slider.tone === 'boost' && shown > 0 ? 'boost' : 'text'}
-                >
-                    {format(shown)}
-                </AppText>
+                <SliderValue
+                    text={format(shown)}
+                    tone={slider.tone === 'boost' && shown > 0 ? 'boost' : 'muted'}
+                />
             </View>
             {!!description && (
                 <AppText variant="detail" tone="muted">
@@ -64,6 +63,6 @@ export function SliderCard({
 const styles = StyleSheet.create({
     card: { gap: 2, paddingBottom: SPACE.xs },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-    label: { flexGrow: 1, flexShrink: 1 },
+    label: { flexShrink: 1 },
     extra: { gap: SPACE.sm, paddingBottom: SPACE.md },
 });

@@ -1,5 +1,15 @@
+import { MUSIC } from '../../dev/phone/sampleApps';
 import { expect, expectAccessible, startWith, test } from './support';
-import { button, dialog, openFromHome, radio, RUNNING, textbox } from './support/app';
+import {
+    button,
+    dialog,
+    openFromHome,
+    radio,
+    RUNNING,
+    shownText,
+    slider,
+    textbox,
+} from './support/app';
 import { buttonOf } from './support/overlay';
 
 const WIDEST_NAME = 'W'.repeat(30);
@@ -14,6 +24,42 @@ test('the floating button, at rest, is clear of a profile’s Edit button', asyn
     expect(x + width).toBeLessThanOrEqual((await buttonOf(page).boundingBox()).x);
     await button(page, 'Meeting for a while').click();
     await expect(dialog(page, 'Meeting for a while')).toBeVisible();
+});
+
+test('the floating button, at rest and at its largest, hides no value', async ({ page, phone }) => {
+    await startWith(phone, {
+        settings: { serviceEnabled: true, buttonSizeDp: 96 },
+        appRules: [{ packageName: MUSIC, label: 'Music', media: 90 }],
+        schedules: [{ id: 'work', profileId: 'meeting', startMin: 540, endMin: 1020, days: 31 }],
+    });
+    await phone.setTime('2027-01-05T09:00');
+    const expectClear = async (text) => {
+        const { x, width } = await shownText(page, text).boundingBox();
+        expect(x + width).toBeLessThanOrEqual((await buttonOf(page).boundingBox()).x);
+    };
+
+    await openFromHome(page, 'Floating button');
+    await expectClear('96 dp');
+    await button(page, 'Back').click();
+    await openFromHome(page, 'Recent changes');
+    await expectClear('71% → Vibrate');
+    await button(page, 'Back').click();
+    await openFromHome(page, 'Per-app');
+    await button(page, /^Music/).click();
+    await expectClear('90%');
+});
+
+test('at large text, a longer value does not move its slider', async ({ page, phone }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await startWith(phone, { settings: RUNNING });
+    await phone.setFontScale(2);
+    await openFromHome(page, 'Booster and dimmer');
+    const boost = slider(page, 'Default boost');
+    await boost.focus();
+    const before = await boost.boundingBox();
+    await boost.press('End');
+    await expect(shownText(page, '+100%')).toBeVisible();
+    expect(await boost.boundingBox()).toEqual(before);
 });
 
 test('a notice takes room of its own below the last control', async ({ page, phone }) => {

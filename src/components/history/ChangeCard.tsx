@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card, Divider } from '@/components/Card';
@@ -15,12 +15,19 @@ import { groupBy } from '@/utils/groupBy';
 import { formatPastTime } from '@/utils/timeTexts';
 import { toWallTime } from '@/utils/wallTime';
 
+/** Room for "Notification". The levels line up after it, clear of the floating button. */
+const NAME_WIDTH = 80;
+
 interface ChangeCardProps {
     /** What one event changed. */
     changes: AutomaticChange[];
     /** Under the changes. */
     children?: ReactNode;
 }
+
+const UNDONE = <Badge label="Undone" tone="muted" />;
+
+const allUndone = (changes: AutomaticChange[]) => changes.every(({ undone }) => undone);
 
 const reasonOf = ({ cause, ended }: AutomaticChange) =>
     describeCause(cause) + (ended ? ' ended' : '');
@@ -35,10 +42,11 @@ function formatLevel(stream: Stream, pct: number) {
     return stream === 'ring' && pct === 0 ? 'Vibrate' : formatPct(pct);
 }
 
-function ChangeLine({ change }: { change: AutomaticChange }) {
+function ChangeLine({ change, marked }: { change: AutomaticChange; marked: boolean }) {
     const name = STREAM_NAMES[change.stream];
     const from = formatLevel(change.stream, change.from);
     const to = formatLevel(change.stream, change.to);
+    const minWidth = NAME_WIDTH * useWindowDimensions().fontScale;
     return (
         <View
             accessible
@@ -46,11 +54,11 @@ function ChangeLine({ change }: { change: AutomaticChange }) {
             aria-label={`${name} from ${from} to ${to}${change.undone ? ', undone' : ''}`}
             style={styles.line}
         >
-            <AppText>{name}</AppText>
-            {change.undone && <Badge label="Undone" tone="muted" />}
-            <AppText variant="value" tone="muted" style={styles.levels}>
+            <AppText style={{ minWidth }}>{name}</AppText>
+            <AppText variant="value" tone="muted">
                 {from} → <AppText variant="value">{to}</AppText>
             </AppText>
+            {marked && UNDONE}
         </View>
     );
 }
@@ -71,11 +79,17 @@ export function ChangeCard({ changes, children }: ChangeCardProps) {
                             today,
                             is24Hour,
                         )}
-                    />
+                    >
+                        {allUndone(group) && <View style={styles.line}>{UNDONE}</View>}
+                    </ListRow>
                     <Divider />
                     <View role="list" style={styles.lines}>
                         {inPanelOrder(group).map((change) => (
-                            <ChangeLine key={change.stream} change={change} />
+                            <ChangeLine
+                                key={change.stream}
+                                change={change}
+                                marked={change.undone && !allUndone(group)}
+                            />
                         ))}
                     </View>
                 </View>
@@ -88,6 +102,5 @@ export function ChangeCard({ changes, children }: ChangeCardProps) {
 const styles = StyleSheet.create({
     lines: { gap: SPACE.sm, paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-    levels: { marginStart: 'auto' },
     action: { padding: SPACE.lg, paddingTop: SPACE.xs },
 });

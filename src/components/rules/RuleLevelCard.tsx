@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Note } from '@/components/Note';
 import { formatPct, Slider } from '@/components/Slider';
+import { SliderValue } from '@/components/SliderValue';
 import { STREAM_ICONS } from '@/components/streamIcons';
 import { LEVEL_KEY_STEP } from '@/config/editors';
 import { STREAM_NAMES } from '@/config/messages';
@@ -15,7 +16,7 @@ import { SPACE } from '@/theme';
 import type { RuleStream } from '@/types/records';
 
 const FIRST_PCT = 50;
-/** Room for "100%", so that the slider keeps its length under the finger. */
+/** Room for "100%". */
 const VALUE_WIDTH = 48;
 
 interface RuleLevelCardProps {
@@ -31,7 +32,6 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
     const pct = field.value ?? restingPct;
     const unchanged = field.value === null;
     const name = STREAM_NAMES[stream];
-    const minWidth = VALUE_WIDTH * useWindowDimensions().fontScale;
 
     const handleToggle = () => {
         setRestingPct(pct);
@@ -55,6 +55,11 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
                 />
             </View>
             <View style={styles.level}>
+                <SliderValue
+                    text={unchanged ? '–' : formatPct(pct)}
+                    tone={unchanged ? 'muted' : 'text'}
+                    room={VALUE_WIDTH}
+                />
                 <Slider
                     label={name}
                     value={pct}
@@ -64,14 +69,6 @@ export function RuleLevelCard({ control, stream, note }: RuleLevelCardProps) {
                     onChange={field.onChange}
                     style={styles.slider}
                 />
-                <AppText
-                    aria-hidden
-                    variant="value"
-                    tone={unchanged ? 'muted' : 'text'}
-                    style={[styles.value, { minWidth }]}
-                >
-                    {unchanged ? '–' : formatPct(pct)}
-                </AppText>
             </View>
             {!!note && <Note text={note} />}
         </Card>
@@ -90,5 +87,4 @@ const styles = StyleSheet.create({
     name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     level: { flexDirection: 'row', alignItems: 'center' },
     slider: { flex: 1 },
-    value: { textAlign: 'right' },
 });
