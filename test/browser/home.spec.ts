@@ -151,3 +151,12 @@ test.describe('the ad area', () => {
         });
     }
 });
+
+test('Home claims no boost or guard that is not in force', async ({ page, phone }) => {
+    const settings = { ...RUNNING, boostPct: 40, headphoneLimitPct: 60 };
+    await startWith(phone, { settings }, { boostSupported: false });
+    await expect(button(page, 'Booster and dimmer, Boost not supported')).toBeVisible();
+    await expect(button(page, /^Volume guard/)).toContainText('Headphones up to 60%');
+    await toggle(page, 'Volume service').click();
+    await expect(button(page, /^Volume guard/)).toContainText('Paused while the service is off');
+});

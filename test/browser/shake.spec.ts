@@ -48,6 +48,19 @@ test('Try it counts shakes above the threshold and mutes nothing', async ({ page
     await expect.poll(phone.read).toMatchObject({ sensorOn: false });
 });
 
+test('a new threshold starts the trial again, with advice that fits it', async ({
+    page,
+    phone,
+}) => {
+    await button(page, 'Try it').click();
+    await phone.shake(SHAKE_FORCE.medium + 1);
+    await expect(shownText(page, 'Felt 1 shake')).toBeVisible();
+    await radio(page, 'High').click();
+    await expect(shownText(page, /choose a lower threshold/)).toBeVisible();
+    await radio(page, 'Low').click();
+    await expect(shownText(page, /shake harder/)).toBeVisible();
+});
+
 test('a trial left running does not swallow a shake in another app', async ({ page, phone }) => {
     await toggle(page, 'Shake to mute').check();
     await button(page, 'Try it').click();

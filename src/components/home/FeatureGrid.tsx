@@ -10,6 +10,7 @@ export function FeatureGrid() {
     const facts = {
         settings: useSelect('settings', (settings) => settings),
         access: useSelect('access', (access) => access),
+        boostUnsupported: useSelect('boost', ({ unsupported }) => unsupported),
         profileCount: useSelect('profiles', ({ items }) => items.length),
         scheduleCount: useSelect(
             'schedules',

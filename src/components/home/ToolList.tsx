@@ -8,11 +8,15 @@ import { usePreference } from '@/hooks/useRuntime';
 function useGuardSummary() {
     const locked = usePreference('lockedStreams').map((stream) => STREAM_NAMES[stream]);
     const limit = usePreference('headphoneLimitPct');
+    const serviceEnabled = usePreference('serviceEnabled');
     const parts = [
         locked.length > 0 && `Locked: ${locked.join(', ')}`,
         limit !== null && `Headphones up to ${limit}%`,
-    ];
-    return parts.filter(Boolean).join(' · ') || 'Hold a level against a stuck key';
+    ].filter(Boolean);
+    if (parts.length === 0) {
+        return 'Hold a level against a stuck key';
+    }
+    return serviceEnabled ? parts.join(' · ') : 'Paused while the service is off';
 }
 
 export function ToolList() {

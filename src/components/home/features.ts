@@ -15,6 +15,7 @@ import type { Settings } from '@/types/settings';
 interface Facts {
     settings: Settings;
     access: Grants;
+    boostUnsupported: boolean;
     profileCount: number;
     scheduleCount: number;
     ruleCount: number;
@@ -85,10 +86,14 @@ export const FEATURES: Feature[] = [
         route: 'Booster',
         name: 'Booster and dimmer',
         icon: 'zap',
-        inUse: ({ settings }) => settings.boostPct > 0 || settings.dimPct > 0,
-        describe: ({ settings: { boostPct, dimPct } }) => {
+        inUse: ({ settings, boostUnsupported }) =>
+            (settings.boostPct > 0 && !boostUnsupported) || settings.dimPct > 0,
+        describe: ({ settings: { boostPct, dimPct }, boostUnsupported }) => {
             if (dimPct > 0) {
                 return `Dimmed to ${formatDim(dimPct)}`;
+            }
+            if (boostUnsupported) {
+                return 'Boost not supported';
             }
             return boostPct > 0 ? `Boost ${formatBoost(boostPct)}` : 'No default boost';
         },

@@ -2,29 +2,34 @@ import { useEffect, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { useRuntime, useSelect } from '@/hooks/useRuntime';
+import { usePreference, useRuntime, useSelect } from '@/hooks/useRuntime';
+import type { ShakeThreshold } from '@/types/settings';
+import { formatCount } from './settingTexts';
 
 const IDLE = {
     icon: 'smartphone',
     title: 'Find your threshold',
     text: 'Test a shake without muting anything.',
 } as const;
-const WAITING = {
-    icon: 'activity',
-    title: 'Shake the phone now',
-    text: 'If nothing happens, choose a lower threshold.',
-} as const;
+
+const waiting = (threshold: ShakeThreshold) =>
+    ({
+        icon: 'activity',
+        title: 'Shake the phone now',
+        text: `If nothing happens, ${threshold === 'low' ? 'shake harder' : 'choose a lower threshold'}.`,
+    }) as const;
 
 const felt = (shakes: number) =>
     ({
         icon: 'check-circle',
-        title: shakes === 1 ? 'Felt 1 shake' : `Felt ${shakes} shakes`,
+        title: `Felt ${formatCount(shakes, 'shake')}`,
         text: 'That is strong enough to mute.',
     }) as const;
 
 export function ShakeTrial() {
     const { shake } = useRuntime();
     const inFront = useSelect('screen', ({ appInFront }) => appInFront);
+    const threshold = usePreference('shakeThreshold');
     const [trying, setTrying] = useState(false);
     const [shakes, setShakes] = useState(0);
 
@@ -35,18 +40,17 @@ export function ShakeTrial() {
         }
     }, [shake, trying, inFront]);
 
-    const handleToggle = () => {
-        setShakes(0);
-        setTrying(!trying);
-    };
-    const progress = shakes > 0 ? felt(shakes) : WAITING;
+    // A shake that was strong enough for one threshold says nothing about the next.
+    useEffect(() => setShakes(0), [trying, threshold]);
+
+    const progress = shakes > 0 ? felt(shakes) : waiting(threshold);
     return (
         <Card flush aria-live="polite">
             <EmptyState {...(trying ? progress : IDLE)}>
                 <Button
                     variant="outlined"
                     label={trying ? 'Stop' : 'Try it'}
-                    onPress={handleToggle}
+                    onPress={() => setTrying(!trying)}
                 />
             </EmptyState>
         </Card>
