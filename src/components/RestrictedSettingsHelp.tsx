@@ -4,9 +4,8 @@ import { useRuntime, useSelect } from '@/hooks/useRuntime';
 import { SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { mayBeRestricted } from './restrictedSettings';
 import { Sheet } from './Sheet';
-
-const FIRST_RESTRICTING_API = 33;
 
 const STEPS = [
     'Press Grant once, and close Android’s “Restricted setting” message.',
@@ -25,9 +24,9 @@ export function RestrictedSettingsHelp({
     variant = 'quiet',
 }: RestrictedSettingsHelpProps) {
     const { device, reportCrash } = useRuntime();
-    const missing = useSelect('access', ({ accessibility, overlay }) => !accessibility || !overlay);
+    const applies = useSelect('access', (grants) => mayBeRestricted(grants, device.info.apiLevel));
     const [open, setOpen] = useState(false);
-    if (!missing || device.info.apiLevel < FIRST_RESTRICTING_API) {
+    if (!applies) {
         return null;
     }
     const handleOpenAppInfo = () => {

@@ -4,6 +4,7 @@ import { FindingList } from '@/components/checkup/FindingList';
 import { examine } from '@/components/checkup/findings';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { formatCount } from '@/components/settings/settingTexts';
 import { useCheckupFacts } from '@/hooks/useCheckupFacts';
 import { useRuntime } from '@/hooks/useRuntime';
 import { groupBy } from '@/utils/groupBy';
@@ -14,7 +15,6 @@ export default function CheckupScreen() {
     const findings = groupBy(examine(facts), ({ verdict }) => verdict);
     const failed = findings.get('problem')?.length ?? 0;
     const passed = findings.get('fine')?.length ?? 0;
-    const trouble = failed === 1 ? '1 problem found' : `${failed} problems found`;
 
     const handleRecheck = () => {
         recheck();
@@ -28,8 +28,12 @@ export default function CheckupScreen() {
                     strong
                     inverted
                     icon={failed > 0 ? 'alert-triangle' : 'check'}
-                    title={failed > 0 ? trouble : 'Everything is working'}
-                    description={`${passed} checks passed`}
+                    title={
+                        failed > 0
+                            ? `${formatCount(failed, 'problem')} found`
+                            : 'Everything is working'
+                    }
+                    description={`${formatCount(passed, 'check')} passed`}
                 />
             </Card>
             <FindingList heading="Needs attention" findings={findings.get('problem')} />

@@ -41,6 +41,13 @@ test('each missing access is named, and its button asks for that access', async 
     await expect(shownText(page, ALL_WELL)).toBeVisible();
 });
 
+test('a fresh install’s one passed check is counted in the singular', async ({ page, phone }) => {
+    await startWith(phone, {}, { denied: ACCESSES });
+    await phone.setBatteryRestricted(true);
+    await openFromHome(page, 'Check-up');
+    await expect(shownText(page, '1 check passed')).toBeVisible();
+});
+
 test('an access that no feature uses yet is not a problem', async ({ page, phone }) => {
     await openCheckup(page, phone, { denied: ['exactAlarm'] });
     await expect(shownText(page, ALL_WELL)).toBeVisible();

@@ -81,6 +81,18 @@ test('the help for restricted settings leads to App info', async ({ page, phone 
     await expect.poll(phone.read).toMatchObject({ settingsPage: 'appInfo' });
 });
 
+test('that help is offered only where Android restricts what is missing', async ({
+    page,
+    phone,
+}) => {
+    const help = button(page, 'Is a setting greyed out?');
+    await phone.reset({ denied: ['overlay'], info: { apiLevel: 35 } });
+    await expect(help).toBeVisible();
+    await phone.reset({ denied: ['overlay'], info: { apiLevel: 34 } });
+    await expect(button(page, 'Grant Draw over other apps')).toBeVisible();
+    await expect(help).toBeHidden();
+});
+
 for (const [reducedMotion, moves] of [
     ['no-preference', true],
     ['reduce', false],

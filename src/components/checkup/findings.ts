@@ -1,9 +1,8 @@
 import { ACCESS_TEXTS } from '@/components/accessTexts';
 import type { IconName } from '@/components/Icon';
+import { mayBeRestricted } from '@/components/restrictedSettings';
 import { ACCESSES, type Access, type Grants } from '@/types/access';
 
-const ANDROID_13 = 33;
-const ANDROID_15 = 35;
 const ANDROID_17 = 37;
 
 export interface Facts {
@@ -95,10 +94,7 @@ function hintsFor({ grants, lowRam, apiLevel }: Facts): Finding[] {
             remedy: 'addWidget',
         });
     }
-    if (
-        (!grants.accessibility && apiLevel >= ANDROID_13) ||
-        (!grants.overlay && apiLevel >= ANDROID_15)
-    ) {
+    if (mayBeRestricted(grants, apiLevel)) {
         hints.push({
             icon: 'unlock',
             title: 'Installed from a file?',
