@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const COMPACT_HEIGHT = 36;
 const TONES = { solid: 'onAccent', outlined: 'text', quiet: 'muted', danger: 'danger' } as const;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
@@ -25,7 +26,7 @@ export function Button({ label, variant = 'solid', icon, compact, style, ...rest
         danger: [styles.outlined, { borderColor: palette.danger }],
     }[variant];
     return (
-        <Touchable {...rest} style={[styles.target, style]}>
+        <Touchable {...rest} style={[styles.target, compact && styles.compactTarget, style]}>
             <View style={[styles.face, compact ? styles.compact : styles.regular, face]}>
                 {icon && <Icon name={icon} size={ICON.inline} tone={tone} />}
                 <AppText
@@ -43,6 +44,8 @@ export function Button({ label, variant = 'solid', icon, compact, style, ...rest
 
 const styles = StyleSheet.create({
     target: { justifyContent: 'center', borderRadius: RADIUS.card },
+    // Keeps the space around the face when large text has outgrown the target.
+    compactTarget: { paddingVertical: (SIZE.target - COMPACT_HEIGHT) / 2 },
     face: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -52,7 +55,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.lg,
     },
     regular: { minWidth: 120, minHeight: SIZE.button, borderRadius: RADIUS.card },
-    compact: { minHeight: 36, borderRadius: RADIUS.well },
+    compact: { minHeight: COMPACT_HEIGHT, borderRadius: RADIUS.well },
     outlined: { borderWidth: 1.5 },
     label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { ICON, SPACE } from '@/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ICON, SPACE, TYPE } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,12 +13,13 @@ interface NoteProps {
 }
 
 export function Note({ text, tone = 'muted', icon = ICONS[tone] }: NoteProps) {
+    const firstLine = TYPE.detail.lineHeight * useWindowDimensions().fontScale;
     const announced =
         tone === 'danger' &&
         ({ role: 'alert', 'aria-live': 'polite', collapsable: false } as const);
     return (
         <View {...announced} style={styles.note}>
-            <View style={styles.icon}>
+            <View style={[styles.icon, { height: firstLine }]}>
                 <Icon name={icon} size={ICON.inline} tone={tone} />
             </View>
             <AppText variant="detail" tone={tone} style={styles.text}>
@@ -30,6 +31,6 @@ export function Note({ text, tone = 'muted', icon = ICONS[tone] }: NoteProps) {
 
 const styles = StyleSheet.create({
     note: { flexDirection: 'row', gap: SPACE.sm },
-    icon: { paddingTop: 1 },
+    icon: { justifyContent: 'center' },
     text: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { WelcomeFooter } from '@/components/onboarding/WelcomeFooter';
 import { Page, pageColumn } from '@/components/Page';
 import { RestrictedSettingsHelp } from '@/components/RestrictedSettingsHelp';
 import { useLandscape } from '@/hooks/useLandscape';
-import { SIZE } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
 
 export default function WelcomeScreen() {
     const { width, fontScale } = useWindowDimensions();
@@ -24,7 +24,7 @@ export default function WelcomeScreen() {
                 <View style={styles.main}>
                     <ScrollView contentContainerStyle={styles.content}>
                         {!sideBySide && tour}
-                        <View style={pageColumn}>
+                        <View style={[pageColumn, sideBySide && styles.atTop]}>
                             <GrantList />
                             <RestrictedSettingsHelp />
                         </View>
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     columns: { flex: 1, flexDirection: 'row' },
     aside: { width: '44%' },
     main: { flex: 1 },
+    atTop: { paddingTop: SPACE.sm },
     content: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -88,12 +88,7 @@ export function EdgePreview({ draft }: { draft: Draft }) {
             </View>
             <View style={styles.sample}>
                 <StripSample settings={settings} />
-                <AppText
-                    variant="caption"
-                    tone="muted"
-
-                    style={styles.caption}
-                >
+                <AppText variant="caption" tone="muted" style={styles.caption}>
                     {largeText ? 'Actual size' : 'Actual size. Each block is one step.'}
                 </AppText>
             </View>
