@@ -62,7 +62,7 @@ export default function EdgeSwipeScreen() {
             <SettingSlider
                 setting="edgeSensitivity"
                 label="Sensitivity"
-                description="Volume steps per 100 px of swipe."
+                description="Volume steps per 100 dp of swipe."
                 format={(steps) => formatCount(steps, 'step')}
                 onDraft={setDraft}
             />
