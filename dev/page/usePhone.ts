@@ -1,6 +1,6 @@
-import { createContext, use, useRef, useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { createRuntime } from '@/services/createRuntime';
-import { matchesFields } from '@/utils/matchesFields';
 import type { Phone } from '../phone/createPhone';
 import type { System } from '../phone/system';
 
@@ -10,19 +10,11 @@ export const PhoneContext = createContext<PagePhone | null>(null);
 
 export const usePhone = () => use(PhoneContext)!;
 
-// Every part of the page asks on each step of a drag, and zustand's `shallow` builds maps to answer.
-const isSame = <Value>(a: Value, b: Value) =>
-    a === b ||
-    (a instanceof Object && b instanceof Object && matchesFields(a, b) && matchesFields(b, a));
-
 /** The model changes in place, so select plain values, or a new object or array of them. */
 export function usePhoneValue<Value>(select: (system: System) => Value): Value {
     const { system, watch } = usePhone().inside;
-    const last = useRef(select(system));
-    return useSyncExternalStore(watch, () => {
-        const next = select(system);
-        return isSame(last.current, next) ? last.current : (last.current = next);
-    });
+    const selectStable = useShallow(select);
+    return useSyncExternalStore(watch, () => selectStable(system));
 }
 
 /**
