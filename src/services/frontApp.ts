@@ -8,8 +8,7 @@ import type { VolumeService } from './VolumeService';
 /** Turns the stream of windows coming forward into the app that the user is in. */
 export function followFrontApp(context: ServiceContext, volume: VolumeService) {
     const { device, stores, guarded } = context;
-    const { nextApp, visit } = stores.ledger.getState();
-    let candidate = nextApp ?? visit?.packageName ?? null;
+    let candidate = appAtStart();
     const debounce = createTimer(context, 'app change', () => enter(candidate));
 
     const canFollow = () =>
@@ -20,7 +19,10 @@ export function followFrontApp(context: ServiceContext, volume: VolumeService) {
         volume.dispatch({ type: 'app', packageName, atStart });
     }
 
-    function isApp(packageName: string) {
+    function isApp(packageName: string | null) {
+        if (packageName === null) {
+            return false;
+        }
         // Our overlays report our package too.
         if (packageName === OWN_PACKAGE) {
             return stores.screen.getState().appInFront;
@@ -29,8 +31,14 @@ export function followFrontApp(context: ServiceContext, volume: VolumeService) {
         return (launchable || home) && !keyboard;
     }
 
-    function consider(packageName: string | null) {
-        if (packageName !== null && packageName !== candidate && isApp(packageName)) {
+    function appAtStart() {
+        const { nextApp, visit } = stores.ledger.getState();
+        const inFront = [OWN_PACKAGE, device.foregroundApp.latest()].find(isApp);
+        return inFront ?? nextApp ?? visit?.packageName ?? null;
+    }
+
+    function consider(packageName: string) {
+        if (packageName !== candidate && isApp(packageName)) {
             candidate = packageName;
             if (canFollow()) {
                 // A heavy app's launch is when Android kills others, and it is not reported twice.
@@ -48,8 +56,6 @@ export function followFrontApp(context: ServiceContext, volume: VolumeService) {
         enter(canFollow() ? candidate : null, atStart);
     }
 
-    consider(device.foregroundApp.latest());
-    consider(OWN_PACKAGE);
     resume(true);
     device.foregroundApp.onChange(
         guarded('app change', ({ packageName }) => consider(packageName)),
