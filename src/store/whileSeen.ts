@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { Cancel } from '@/types/events';
 
 /** Calls back whenever the watcher may have come into sight. Returns how to stop. */
-type OnReveal = (catchUp: () => void) => (() => void)[];
+type OnReveal = (catchUp: () => void) => Cancel[];
 
 /** The same store, for a watcher that is often out of sight and should cost nothing then. */
 export const whileSeen = <State>(
