@@ -120,7 +120,10 @@ test.each([
     expect(audio.read().inCall).toBe(inCall);
 });
 
-test.each([0, 4000])('a pause is seen though Android says playing for %i ms more', (lagMs) => {
+test.each([
+    [0, [true, false]],
+    [4000, [true, true, false]],
+])('a pause is seen though Android says playing for %i ms more', (lagMs, readings) => {
     const { audio, Streams } = setUp();
     const seen = [];
     audio.onChange(() => seen.push(audio.read().playing));
@@ -129,7 +132,7 @@ test.each([0, 4000])('a pause is seen though Android says playing for %i ms more
     jest.advanceTimersByTime(lagMs);
     Streams.state.playing = false;
     jest.advanceTimersByTime(1000);
-    expect([seen[0], seen.at(-1)]).toEqual([true, false]);
+    expect(seen).toEqual(readings);
 });
 
 describe('boost', () => {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { RUNS } from './generators';
 
-// The long run takes a quarter of an hour for each property, and more on a busy machine.
-jest.setTimeout(6 * 3_600_000);
+// The long run takes up to a quarter of an hour for each property.
+jest.setTimeout(3_600_000);
 
 /** Asynchronous, so that each run's promises settle and its phone can be collected. */
 export function holds(first, second, check, numRuns = RUNS.numRuns) {
