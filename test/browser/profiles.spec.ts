@@ -13,6 +13,7 @@ import {
     shownText,
     slider,
     stored,
+    submitText,
     textbox,
 } from './support/app';
 
@@ -67,7 +68,7 @@ test('a refused name says why, and keeps all that was entered', async ({ page, p
 test('Enter checks the name at once, and typing on clears the error', async ({ page, phone }) => {
     await openProfiles(page, phone);
     await button(page, 'Add profile').click();
-    await byKeyboard(textbox(page, 'Name'), ...'silent', 'Enter');
+    await submitText(textbox(page, 'Name'), 'silent');
     await expect(shownText(page, DUPLICATE)).toBeVisible();
     await textbox(page, 'Name').fill('Silent night');
     await expect(shownText(page, DUPLICATE)).toBeHidden();

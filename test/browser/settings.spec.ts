@@ -8,6 +8,7 @@ import {
     shownText,
     slider,
     stored,
+    submitText,
     textbox,
     toggle,
 } from './support/app';
@@ -56,9 +57,7 @@ test.describe('the button’s colour', () => {
             ['f0c', '#FF00CC'],
             ['＃１２３４５６', '#123456'],
         ]) {
-            await field.clear();
-            await field.pressSequentially(typed);
-            await field.press('Enter');
+            await submitText(field, typed);
             await expect(field).toHaveValue(buttonColor);
             await expectSaved(phone, { buttonColor });
         }
@@ -68,9 +67,7 @@ test.describe('the button’s colour', () => {
         const field = textbox(page, 'Hex colour');
         await radio(page, 'Blue').click();
         for (const typed of ['12345z', '#1234', '1234567', 'red']) {
-            await field.clear();
-            await field.pressSequentially(typed);
-            await field.press('Enter');
+            await submitText(field, typed);
             await expect(page.getByRole('alert')).toContainText('3 or 6 hex digits');
             await expect(field).toHaveValue(typed);
             await expectSaved(phone, { buttonColor: '#2563EB' });

@@ -56,3 +56,11 @@ export async function byKeyboard(control: Locator, ...keys: string[]) {
         await keyboard.press(key);
     }
 }
+
+/** Enter releases the field on a timer, which a late frame can hold back until the next typing. */
+export async function submitText(field: Locator, text: string) {
+    await field.clear();
+    await field.pressSequentially(text);
+    await field.press('Enter');
+    await expect(field).not.toBeFocused();
+}
