@@ -11,7 +11,7 @@ import { STREAMS } from '@/types/audio';
 export default function GuardScreen() {
     return (
         <Screen title="Volume guard">
-            <ServiceBanner />
+            <ServiceBanner text="Locks are paused, and volume keys or other apps may pass the headphone limit." />
             <LockOfferBanner />
             <SectionHeading
                 title="Locks"

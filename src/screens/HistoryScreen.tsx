@@ -19,7 +19,7 @@ export default function HistoryScreen() {
 
     return (
         <Screen title="Recent changes">
-            <ServiceBanner text="Automatic changes happen only while it is on." />
+            <ServiceBanner text="Rules, schedules, Bluetooth memory and locks are paused." />
             {changes.length === 0 ? (
                 <EmptyState
                     icon="clock"

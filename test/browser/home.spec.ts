@@ -158,5 +158,14 @@ test('Home claims no boost or guard that is not in force', async ({ page, phone 
     await expect(button(page, 'Booster and dimmer, Boost not supported')).toBeVisible();
     await expect(button(page, /^Volume guard/)).toContainText('Headphones up to 60%');
     await toggle(page, 'Volume service').click();
+    await expect(button(page, /^Volume guard/)).toContainText(
+        'Partly paused while the service is off',
+    );
+    await openFromHome(page, 'Volume guard');
+    await expect(shownText(page, /may pass the headphone limit/)).toBeVisible();
+
+    await toggle(page, 'Headphone limit').click();
+    await toggle(page, 'Lock media').click();
+    await button(page, 'Back').click();
     await expect(button(page, /^Volume guard/)).toContainText('Paused while the service is off');
 });

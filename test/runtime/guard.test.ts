@@ -110,6 +110,29 @@ describe('the headphone limit', () => {
         expect(user.steps().media).toBe(7);
     });
 
+    test('outlasts the service, so that switching off makes nothing louder', () => {
+        const user = limited();
+        user.routeTo('wired');
+        user.set('media', 100);
+        user.setService(false);
+        expect(user.steps().media).toBe(7);
+        user.set('media', 100);
+        user.killApp();
+        user.pressWidget('up', 9);
+        expect(user.steps().media).toBe(7);
+    });
+
+    test('needs the service to stop the keys, and catches up at the next start', () => {
+        const user = limited();
+        user.routeTo('wired');
+        user.setService(false);
+        user.killApp();
+        user.setSteps('media', 14);
+        expect(user.steps().media).toBe(14);
+        user.pressWidget('up');
+        expect(user.steps().media).toBe(7);
+    });
+
     test('stops boost, and leaves the speaker alone', () => {
         const user = limited();
         user.set('media', 100);

@@ -24,7 +24,7 @@ export function HeadphoneLimit() {
             <Card flush>
                 <SwitchRow
                     label="Headphone limit"
-                    description="Nothing takes media past it. It also turns boost off on headphones."
+                    description="Keeps media at or below a level, and boost off, on headphones."
                     value={limit !== null}
                     onChange={handleSwitch}
                 />

@@ -16,7 +16,11 @@ function useGuardSummary() {
     if (parts.length === 0) {
         return 'Hold a level against a stuck key';
     }
-    return serviceEnabled ? parts.join(' · ') : 'Paused while the service is off';
+    if (serviceEnabled) {
+        return parts.join(' · ');
+    }
+    // The limit still binds Thumbwheel's own controls.
+    return `${limit === null ? 'Paused' : 'Partly paused'} while the service is off`;
 }
 
 export function ToolList() {
