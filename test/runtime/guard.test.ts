@@ -110,7 +110,7 @@ describe('the headphone limit', () => {
         expect(user.steps().media).toBe(7);
     });
 
-    test('outlasts the service, so that switching off makes nothing louder', () => {
+    test('stays when the service is switched off, and still stops our own controls', () => {
         const user = limited();
         user.routeTo('wired');
         user.set('media', 100);
