@@ -117,6 +117,7 @@ describe('the headphone limit', () => {
         user.setService(false);
         expect(user.steps().media).toBe(7);
         user.set('media', 100);
+        expect(user.steps().media).toBe(7);
         user.killApp();
         user.pressWidget('up', 9);
         expect(user.steps().media).toBe(7);
